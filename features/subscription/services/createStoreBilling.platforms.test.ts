@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { connectFakeBilling } from '@/dev/billing/connectFakeBilling';
 
 import { PRODUCT_IDS } from '../utils/productIds';
@@ -8,8 +6,7 @@ import { PurchasePending, StoreUnavailable, UserCancelled } from './billingError
 const { monthly, yearly } = PRODUCT_IDS;
 const PLAY_ERROR_CODES = [-3, -2, -1, 2, 3, 4, 5, 6, 7, 8, 12, 99];
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
+beforeEach(() => {
   jest.useFakeTimers({ now: Date.UTC(2027, 0, 11) });
 });
 afterEach(() => jest.useRealTimers());

@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { connectFakeBilling } from '@/dev/billing/connectFakeBilling';
 
 import { PRODUCT_IDS } from '../utils/productIds';
@@ -7,8 +5,7 @@ import { StoreUnavailable } from './billingErrors';
 
 const { monthly, quarterly, yearly } = PRODUCT_IDS;
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
+beforeEach(() => {
   jest.useFakeTimers({ now: Date.UTC(2027, 0, 11) });
 });
 afterEach(() => jest.useRealTimers());
