@@ -1,0 +1,76 @@
+import { smoothMax, smoothMin } from './math';
+import {
+  computeBounds,
+  measureBoundsDistance,
+  modifyDistance,
+  type Field,
+  type Shape,
+} from './shape';
+
+/** Beyond this distance in millimeters, a part is represented by its bounding box. */
+const CULLING_DISTANCE = 2.5;
+const DEFAULT_EDGE_BLEND = 0.15;
+
+/** Joins `parts`; `blend` is the size of the fillet between them. */
+export function unite(parts: readonly Shape[], blend = 0): Shape {
+  const measureDistance: Field<number> = (x, y, z) => {
+    let nearest = 1e9;
+    for (let index = 0; index < parts.length; index++) {
+      const part = parts[index]!;
+      const boundsDistance = measureBoundsDistance(part.bounds, x, y, z);
+      if (boundsDistance > CULLING_DISTANCE + blend) {
+        nearest = Math.min(nearest, boundsDistance);
+      } else if (boundsDistance === 0 || boundsDistance < nearest + blend) {
+        nearest = smoothMin(nearest, part.measureDistance(x, y, z), blend);
+      }
+    }
+    return nearest;
+  };
+  const findNearestPart: Field<Shape> = (x, y, z) => {
+    let nearestPart = parts[0]!;
+    let nearest = Infinity;
+    for (const part of parts) {
+      if (measureBoundsDistance(part.bounds, x, y, z) > blend + 0.5) continue;
+      const distance = part.measureDistance(x, y, z);
+      if (distance < nearest) {
+        nearest = distance;
+        nearestPart = part;
+      }
+    }
+    return nearestPart;
+  };
+  const corners = parts.flatMap(({ bounds }) => [bounds.min, bounds.max]);
+  return {
+    measureDistance,
+    getMaterial: (x, y, z) => findNearestPart(x, y, z).getMaterial(x, y, z),
+    bounds: computeBounds(corners, blend / 4),
+  };
+}
+
+/** Removes `cutter` from `shape`; `blend` rounds the cut edge. */
+export function subtract(shape: Shape, cutter: Shape, blend = DEFAULT_EDGE_BLEND): Shape {
+  return modifyDistance(shape, (distance, x, y, z) => {
+    const boundsDistance = measureBoundsDistance(cutter.bounds, x, y, z);
+    if (boundsDistance > 0 && boundsDistance > blend - distance) return distance;
+    return smoothMax(distance, -cutter.measureDistance(x, y, z), blend);
+  });
+}
+
+/** Keeps the part of `shape` that is inside `mask`. */
+export function intersect(shape: Shape, mask: Shape, blend = DEFAULT_EDGE_BLEND): Shape {
+  return modifyDistance(shape, (distance, x, y, z) =>
+    smoothMax(distance, mask.measureDistance(x, y, z), blend),
+  );
+}
+
+/** Keeps the part of `shape` where `measureCut` is negative: `(x, y, z) => z` keeps z < 0. */
+export function trim(shape: Shape, measureCut: Field<number>, blend = DEFAULT_EDGE_BLEND): Shape {
+  return modifyDistance(shape, (distance, x, y, z) =>
+    smoothMax(distance, measureCut(x, y, z), blend),
+  );
+}
+
+/** Removes the interior and leaves a wall of thickness `wall` inside the original surface. */
+export function hollow(shape: Shape, wall: number): Shape {
+  return modifyDistance(shape, (distance) => Math.abs(distance + wall / 2) - wall / 2);
+}

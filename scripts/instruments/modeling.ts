@@ -1,0 +1,16 @@
+export * from './geometry/booleans';
+export * from './geometry/loft';
+export * from './geometry/math';
+export * from './geometry/outlines';
+export * from './geometry/patterns';
+export * from './geometry/primitives';
+export * from './geometry/shape';
+export * from './geometry/sweeps';
+export * from './geometry/transforms';
+export type { Axis, Point, Vector } from './geometry/vector';
+export type { DetailView, InstrumentFamily, InstrumentModel, View } from './model';
+export * from './parts/hinge';
+export * from './parts/ring-clamp';
+export * from './parts/ring-handle';
+export * from './parts/scissors';
+export * from './parts/retractor-frame';
