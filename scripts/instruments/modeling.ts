@@ -14,3 +14,4 @@ export * from './parts/ring-clamp';
 export * from './parts/ring-handle';
 export * from './parts/scissors';
 export * from './parts/retractor-frame';
+export * from './parts/thumb-forceps';

@@ -25,7 +25,7 @@ function createWeitlanerRake(prongCount: number): Shape {
   const halfLength = ((prongCount - 1) * prongSpacing) / 2;
   const bar = createTube({ radius: 1.45, path: [{ x: -10 }, { x: halfLength }] });
   const prongs = repeat(prong, { count: prongCount, step: { x: prongSpacing }, isCentered: true });
-  return translate(unite([bar, prongs], 0.9), center);
+  return translate(unite([bar, prongs], 0.4), center);
 }
 
 function createWeitlaner(): InstrumentModel {
@@ -44,7 +44,7 @@ function createWeitlaner(): InstrumentModel {
     shape,
     view: { tilt: 30, yaw: 0 },
     wideDetail: { target: { x: 76, z: -7 }, width: 80, view: { tilt: 68, yaw: -50 } },
-    closeDetail: { target: { x: -22, y: -15 }, width: 66, view: 'top' },
+    closeDetail: { target: { x: -22, y: -14 }, width: 72, view: 'top' },
   };
 }
 

@@ -3,7 +3,10 @@ import {
   computeBounds,
   measureBoundsDistance,
   modifyDistance,
+  packBounds,
+  getDefaultMaterial,
   type Field,
+  type Material,
   type Shape,
 } from './shape';
 
@@ -13,44 +16,47 @@ const DEFAULT_EDGE_BLEND = 0.15;
 
 /** Joins `parts`; `blend` is the size of the fillet between them. */
 export function unite(parts: readonly Shape[], blend = 0): Shape {
+  const boxes = packBounds(parts.map(({ bounds }) => bounds));
+  const fields = parts.map((part) => part.measureDistance);
   const measureDistance: Field<number> = (x, y, z) => {
-    let nearest = 1e9;
-    for (let index = 0; index < parts.length; index++) {
-      const part = parts[index]!;
-      const boundsDistance = measureBoundsDistance(part.bounds, x, y, z);
+    let nearest = Number.MAX_VALUE;
+    for (let index = 0; index < fields.length; index++) {
+      const boundsDistance = measureBoundsDistance(boxes, index, x, y, z);
       if (boundsDistance > CULLING_DISTANCE + blend) {
-        nearest = Math.min(nearest, boundsDistance);
+        if (boundsDistance < nearest) nearest = boundsDistance;
       } else if (boundsDistance === 0 || boundsDistance < nearest + blend) {
-        nearest = smoothMin(nearest, part.measureDistance(x, y, z), blend);
+        nearest = smoothMin(nearest, fields[index]!(x, y, z), blend);
       }
     }
     return nearest;
   };
-  const findNearestPart: Field<Shape> = (x, y, z) => {
-    let nearestPart = parts[0]!;
+  const getMaterial: Field<Material> = (x, y, z) => {
+    let nearestIndex = 0;
     let nearest = Infinity;
-    for (const part of parts) {
-      if (measureBoundsDistance(part.bounds, x, y, z) > blend + 0.5) continue;
-      const distance = part.measureDistance(x, y, z);
+    for (let index = 0; index < fields.length; index++) {
+      if (measureBoundsDistance(boxes, index, x, y, z) > blend + 0.5) continue;
+      const distance = fields[index]!(x, y, z);
       if (distance < nearest) {
         nearest = distance;
-        nearestPart = part;
+        nearestIndex = index;
       }
     }
-    return nearestPart;
+    return parts[nearestIndex]!.getMaterial(x, y, z);
   };
+  const isPainted = parts.some((part) => part.getMaterial !== getDefaultMaterial);
   const corners = parts.flatMap(({ bounds }) => [bounds.min, bounds.max]);
   return {
     measureDistance,
-    getMaterial: (x, y, z) => findNearestPart(x, y, z).getMaterial(x, y, z),
+    getMaterial: isPainted ? getMaterial : getDefaultMaterial,
     bounds: computeBounds(corners, blend / 4),
   };
 }
 
 /** Removes `cutter` from `shape`; `blend` rounds the cut edge. */
 export function subtract(shape: Shape, cutter: Shape, blend = DEFAULT_EDGE_BLEND): Shape {
+  const cutterBox = packBounds([cutter.bounds]);
   return modifyDistance(shape, (distance, x, y, z) => {
-    const boundsDistance = measureBoundsDistance(cutter.bounds, x, y, z);
+    const boundsDistance = measureBoundsDistance(cutterBox, 0, x, y, z);
     if (boundsDistance > 0 && boundsDistance > blend - distance) return distance;
     return smoothMax(distance, -cutter.measureDistance(x, y, z), blend);
   });

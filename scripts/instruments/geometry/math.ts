@@ -2,6 +2,11 @@ export function clamp(value: number, lower: number, upper: number): number {
   return value < lower ? lower : value > upper ? upper : value;
 }
 
+/** `Math.max(value, 0)` without its branches for NaN and negative zero, which are slow. */
+export function clampToPositive(value: number): number {
+  return (value + Math.abs(value)) * 0.5;
+}
+
 export function interpolate(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
@@ -33,12 +38,11 @@ export function evaluateTriangleWave(phase: number): number {
 
 /** Distance to the intersection of three orthogonal slabs, given the signed distance to each. */
 export function intersectSlabs(a: number, b: number, c: number, edgeRadius: number): number {
-  const largest = Math.max(a, b, c) + edgeRadius;
-  if (largest <= 0) return largest - edgeRadius;
-  const u = Math.max(a + edgeRadius, 0);
-  const v = Math.max(b + edgeRadius, 0);
-  const w = Math.max(c + edgeRadius, 0);
-  return Math.sqrt(u * u + v * v + w * w) - edgeRadius;
+  const u = clampToPositive(a + edgeRadius);
+  const v = clampToPositive(b + edgeRadius);
+  const w = clampToPositive(c + edgeRadius);
+  const squared = u * u + v * v + w * w;
+  return squared > 0 ? Math.sqrt(squared) - edgeRadius : Math.max(a, b, c);
 }
 
 /** Linear interpolation in a lookup table; `table[index + 1]` must exist. */

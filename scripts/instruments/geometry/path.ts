@@ -4,8 +4,8 @@ import { dot, measureLength, normalize, subtractVectors, type Vector } from './v
 
 const SAMPLE_SPACING = 0.15;
 const FILLET_RADIANS_PER_SAMPLE = 0.015;
-/** A chord of the coarse search ends where the tangent has turned by about 20 degrees. */
-const CHORD_MIN_COSINE = 0.94;
+/** A chord of the coarse search ends where the tangent has turned by about 25 degrees. */
+const CHORD_MIN_COSINE = 0.9;
 const MAX_NEWTON_STEPS = 4;
 
 /** The nearest point of a path, and the query point's offset from it. */
@@ -97,11 +97,15 @@ function listChords(samples: readonly Vector[], tangents: readonly Vector[]) {
     const start = samples[startIndex]!;
     const span = subtractVectors(samples[index]!, start);
     const sag = (1 - dot(normalize(span), tangents[index]!)) * measureLength(span);
-    if (!hasTurned && sag < 0.1 && index < samples.length - 1) continue;
+    if (!hasTurned && sag < 0.25 && index < samples.length - 1) continue;
     chords.push({
-      start,
-      span,
-      squaredLength: dot(span, span),
+      startX: start.x,
+      startY: start.y,
+      startZ: start.z,
+      spanX: span.x,
+      spanY: span.y,
+      spanZ: span.z,
+      inverseSquaredLength: 1 / dot(span, span),
       startIndex,
       count: index - startIndex,
     });
@@ -123,15 +127,16 @@ function createProjector(samples: Vector[], tangents: Vector[], length: number):
     let nearest = Infinity;
     let position = 0;
     for (let chordIndex = 0; chordIndex < chords.length; chordIndex++) {
-      const { start, span, squaredLength, startIndex, count } = chords[chordIndex]!;
-      const dx = x - start.x;
-      const dy = y - start.y;
-      const dz = z - start.z;
-      const t = clamp((dx * span.x + dy * span.y + dz * span.z) / squaredLength, 0, 1);
-      const squared = (dx - t * span.x) ** 2 + (dy - t * span.y) ** 2 + (dz - t * span.z) ** 2;
+      const chord = chords[chordIndex]!;
+      const { spanX, spanY, spanZ } = chord;
+      const dx = x - chord.startX;
+      const dy = y - chord.startY;
+      const dz = z - chord.startZ;
+      const t = clamp((dx * spanX + dy * spanY + dz * spanZ) * chord.inverseSquaredLength, 0, 1);
+      const squared = (dx - t * spanX) ** 2 + (dy - t * spanY) ** 2 + (dz - t * spanZ) ** 2;
       if (squared < nearest) {
         nearest = squared;
-        position = startIndex + t * count;
+        position = chord.startIndex + t * chord.count;
       }
     }
     for (let step = 0; step < MAX_NEWTON_STEPS; step++) {
@@ -150,7 +155,7 @@ function createProjector(samples: Vector[], tangents: Vector[], length: number):
       result.offsetX = dx;
       result.offsetY = dy;
       result.offsetZ = dz;
-      if (Math.abs(residual) < 0.001) break;
+      if (Math.abs(residual) < 0.004) break;
       const curvatureTerm =
         dx * (directions.x[index + 1]! - directions.x[index]!) +
         dy * (directions.y[index + 1]! - directions.y[index]!) +

@@ -1,3 +1,4 @@
+import { clampToPositive } from './math';
 import { AXES, type Vector } from './vector';
 
 export type Material = 'steel' | 'satin' | 'gold' | 'black';
@@ -16,10 +17,11 @@ export interface Shape {
   bounds: Bounds;
 }
 
-const getSteel = (): Material => 'steel';
+/** Shared by all unpainted shapes, so that unions of them skip the nearest-part search. */
+export const getDefaultMaterial = (): Material => 'steel';
 
 export function createShape(bounds: Bounds, measureDistance: Field<number>): Shape {
-  return { measureDistance, getMaterial: getSteel, bounds };
+  return { measureDistance, getMaterial: getDefaultMaterial, bounds };
 }
 
 export function computeBounds(points: readonly Vector[], margin = 0): Bounds {
@@ -43,12 +45,30 @@ export function listCorners({ min, max }: Bounds): Vector[] {
   );
 }
 
-/** Distance to the box, or 0 inside it. */
-export function measureBoundsDistance(bounds: Bounds, x: number, y: number, z: number): number {
-  const { min, max } = bounds;
-  const dx = Math.max(min.x - x, x - max.x, 0);
-  const dy = Math.max(min.y - y, y - max.y, 0);
-  const dz = Math.max(min.z - z, z - max.z, 0);
+const PACKED_BOX_SIZE = 6;
+
+/** Packs the center and half size of each box into a typed array for the distance functions. */
+export function packBounds(boxes: readonly Bounds[]): Float64Array {
+  return Float64Array.from(
+    boxes.flatMap(({ min, max }) => [
+      ...AXES.map((axis) => (max[axis] + min[axis]) / 2),
+      ...AXES.map((axis) => (max[axis] - min[axis]) / 2),
+    ]),
+  );
+}
+
+/** Distance to box `index` of `packed`, or 0 inside it. */
+export function measureBoundsDistance(
+  packed: Float64Array,
+  index: number,
+  x: number,
+  y: number,
+  z: number,
+): number {
+  const offset = index * PACKED_BOX_SIZE;
+  const dx = clampToPositive(Math.abs(x - packed[offset]!) - packed[offset + 3]!);
+  const dy = clampToPositive(Math.abs(y - packed[offset + 1]!) - packed[offset + 4]!);
+  const dz = clampToPositive(Math.abs(z - packed[offset + 2]!) - packed[offset + 5]!);
   return Math.sqrt(dx * dx + dy * dy + dz * dz);
 }
 

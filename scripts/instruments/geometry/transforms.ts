@@ -1,6 +1,13 @@
 import { unite } from './booleans';
 import { interpolate, toRadians } from './math';
-import { computeBounds, listCorners, type Bounds, type Field, type Shape } from './shape';
+import {
+  computeBounds,
+  getDefaultMaterial,
+  listCorners,
+  type Bounds,
+  type Field,
+  type Shape,
+} from './shape';
 import { addScaled, dot, toVector, type Axis, type Point, type Vector } from './vector';
 
 type FieldWarp = <Value>(field: Field<Value>) => Field<Value>;
@@ -8,7 +15,8 @@ type FieldWarp = <Value>(field: Field<Value>) => Field<Value>;
 function warpShape(shape: Shape, bounds: Bounds, warp: FieldWarp): Shape {
   return {
     measureDistance: warp(shape.measureDistance),
-    getMaterial: warp(shape.getMaterial),
+    getMaterial:
+      shape.getMaterial === getDefaultMaterial ? getDefaultMaterial : warp(shape.getMaterial),
     bounds,
   };
 }
@@ -20,11 +28,16 @@ function changeBasis(shape: Shape, u: Vector, v: Vector, w: Vector): Shape {
     y: dot(corner, { x: u.y, y: v.y, z: w.y }),
     z: dot(corner, { x: u.z, y: v.z, z: w.z }),
   }));
+  const matrix = Float64Array.from([u, v, w].flatMap(({ x, y, z }) => [x, y, z]));
   return warpShape(
     shape,
     computeBounds(corners),
     (field) => (x, y, z) =>
-      field(u.x * x + u.y * y + u.z * z, v.x * x + v.y * y + v.z * z, w.x * x + w.y * y + w.z * z),
+      field(
+        matrix[0]! * x + matrix[1]! * y + matrix[2]! * z,
+        matrix[3]! * x + matrix[4]! * y + matrix[5]! * z,
+        matrix[6]! * x + matrix[7]! * y + matrix[8]! * z,
+      ),
   );
 }
 

@@ -25,8 +25,9 @@ export interface Camera extends Basis, PixelSize {
 /** Pixels per millimeter for instruments up to 135, 195, 255, 320, 395, 480, 600 and 765 mm. */
 const SCALE_CLASSES = [8.5, 5.9, 4.5, 3.6, 2.9, 2.4, 1.9, 1.5];
 const OVERVIEW_MARGIN = { width: 48, height: 16 };
-/** Length of the end that a named target centers, relative to the panel's width. */
-const TARGET_REGION_FRACTION = 0.86;
+/** Candidate lengths of the end that a named target centers, relative to the panel's width. */
+const TARGET_REGION_FRACTIONS = [0.86, 0.7, 0.55, 0.4, 0.3];
+const TARGET_HEIGHT_FRACTION = 0.8;
 const FRAMING_CELL_SIZE = 0.8;
 
 function createBasis(view: View): Basis {
@@ -84,21 +85,31 @@ export function frameOverview(
   };
 }
 
-function selectEndPoints(shape: Shape, end: 'tip' | 'handle', length: number): Vector[] {
+function findTarget(
+  shape: Shape,
+  { target, width }: DetailView,
+  basis: Basis,
+  panel: PixelSize,
+): Vector {
+  if (typeof target !== 'string') return toVector(target);
   const { surfacePoints } = sampleVolume(shape, FRAMING_CELL_SIZE);
   const { min, max } = computeBounds(surfacePoints);
-  return surfacePoints.filter(({ x }) => (end === 'tip' ? max.x - x : x - min.x) < length);
+  const projectEnd = (length: number) =>
+    projectExtent(
+      surfacePoints.filter(({ x }) => (target === 'tip' ? max.x - x : x - min.x) < length),
+      basis,
+    );
+  // A shaft that crosses the panel diagonally is centered on a shorter region to keep its end in view.
+  const heightLimit = (width * TARGET_HEIGHT_FRACTION * panel.height) / panel.width;
+  const extents = TARGET_REGION_FRACTIONS.map((fraction) => projectEnd(width * fraction));
+  const isDiagonal = Math.abs(basis.up.x) > 0.1;
+  const fitting = extents.find(({ height }) => !isDiagonal || height < heightLimit);
+  return (fitting ?? extents[extents.length - 1]!).center;
 }
 
 export function frameDetail(shape: Shape, detail: DetailView, panel: PixelSize): Camera {
   const basis = createBasis(detail.view);
-  const target =
-    typeof detail.target === 'string'
-      ? projectExtent(
-          selectEndPoints(shape, detail.target, detail.width * TARGET_REGION_FRACTION),
-          basis,
-        ).center
-      : toVector(detail.target);
+  const target = findTarget(shape, detail, basis, panel);
   const { width, height } = panel;
   return { ...basis, width, height, target, pixelsPerMillimeter: width / detail.width };
 }

@@ -28,8 +28,7 @@ const OVERVIEW_PANEL = { left: 0, top: 0, width: 1200, height: 450 };
 const WIDE_PANEL = { left: 16, top: 452, width: 700, height: 304 };
 const CLOSE_PANEL = { left: 732, top: 452, width: 452, height: 304 };
 
-const FINAL_QUALITY = { resolution: 1, gridSize: 3 };
-const DRAFT_QUALITY = { resolution: 0.5, gridSize: 2 };
+const DRAFT_RESOLUTION = 0.5;
 const SCALE_BAR_MILLIMETERS = [50, 20, 10, 5, 2, 1];
 const VOLUME_CELL_SIZE = 0.5;
 const STEEL_GRAMS_PER_CUBIC_MILLIMETER = 0.00775;
@@ -65,9 +64,9 @@ export async function renderInstrument(
   model: InstrumentModel,
   isDraft: boolean,
 ): Promise<RenderedInstrument> {
-  const { resolution, gridSize } = isDraft ? DRAFT_QUALITY : FINAL_QUALITY;
+  const resolution = isDraft ? DRAFT_RESOLUTION : 1;
   const render = (shape: Shape, camera: Camera) =>
-    renderView(shape, scaleCamera(camera, resolution), gridSize);
+    renderView(shape, scaleCamera(camera, resolution));
   const drawDetail = async (detail: DetailView, panel: Panel) => {
     const shape = detail.shape ?? model.shape;
     const camera = frameDetail(shape, detail, panel);

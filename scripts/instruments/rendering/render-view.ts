@@ -9,6 +9,7 @@ interface Frame extends PixelSize {
   depths: Float32Array;
 }
 
+const SUBSAMPLE_GRID_SIZE = 2;
 const EDGE_COLOR_DIFFERENCE = 20;
 const EDGE_DEPTH_PIXELS = 3;
 const CONTOUR_DEPTH_MILLIMETERS = 0.5;
@@ -25,34 +26,38 @@ function createFrame(width: number, height: number): Frame {
   };
 }
 
-function isEdgePixel({ colors, depths, width }: Frame, index: number, depthLimit: number): boolean {
-  const green = (colors[index]! >> 8) & 255;
-  const differsFrom = (neighbor: number) =>
-    neighbor >= 0 &&
-    neighbor < depths.length &&
-    depths[neighbor] !== depths[index] &&
-    (Math.abs(depths[neighbor]! - depths[index]!) > depthLimit ||
-      Math.abs(((colors[neighbor]! >> 8) & 255) - green) > EDGE_COLOR_DIFFERENCE);
+function isDiscontinuity(
+  { colors, depths }: Frame,
+  index: number,
+  neighbor: number,
+  depthLimit: number,
+): boolean {
+  if (neighbor < 0 || neighbor >= depths.length || depths[neighbor] === depths[index]) return false;
+  const greenDifference = ((colors[neighbor]! >> 8) & 255) - ((colors[index]! >> 8) & 255);
   return (
-    differsFrom(index - 1) ||
-    differsFrom(index + 1) ||
-    differsFrom(index - width) ||
-    differsFrom(index + width)
+    Math.abs(depths[neighbor]! - depths[index]!) > depthLimit ||
+    Math.abs(greenDifference) > EDGE_COLOR_DIFFERENCE
+  );
+}
+
+function isEdgePixel(frame: Frame, index: number, depthLimit: number): boolean {
+  return (
+    isDiscontinuity(frame, index, index - 1, depthLimit) ||
+    isDiscontinuity(frame, index, index + 1, depthLimit) ||
+    isDiscontinuity(frame, index, index - frame.width, depthLimit) ||
+    isDiscontinuity(frame, index, index + frame.width, depthLimit)
   );
 }
 
 /** Darkens the samples that have a neighbor more than `depthLimit` millimeters behind them. */
-function drawContours({ colors, depths, width }: Frame, radius: number, depthLimit: number): void {
+function drawContours({ colors, depths, width }: Frame, depthLimit: number): void {
   const bytes = new Uint8Array(colors.buffer);
-  const offsets = [radius, radius * width, width + 1, width - 1].flatMap((offset) => [
-    offset,
-    -offset,
-  ]);
+  const offsets = [1, width, width + 1, width - 1].flatMap((offset) => [offset, -offset]);
   for (let index = 0; index < depths.length; index++) {
     const depth = depths[index]!;
     if (depth === MISS) continue;
     const column = index % width;
-    if (column < radius || column >= width - radius) continue;
+    if (column === 0 || column === width - 1) continue;
     if (!offsets.some((offset) => (depths[index + offset] ?? depth) - depth > depthLimit)) continue;
     CONTOUR_COLOR.forEach((value, channel) => {
       bytes[index * 4 + channel] = bytes[index * 4 + channel]! * CONTOUR_TRANSPARENCY + value;
@@ -60,8 +65,8 @@ function drawContours({ colors, depths, width }: Frame, radius: number, depthLim
   }
 }
 
-/** Traces one ray per pixel, then `gridSize` squared rays in the pixels that lie on an edge. */
-function traceFrame(shape: Shape, camera: Camera, gridSize: number): Frame {
+/** Traces one ray per pixel, then `SUBSAMPLE_GRID_SIZE` squared rays in the pixels that lie on an edge. */
+function traceFrame(shape: Shape, camera: Camera): Frame {
   const { width, height } = camera;
   const { computeStartDepths, traceDepth, shadeHit } = createTracer(shape, camera);
   const startDepths = computeStartDepths();
@@ -77,18 +82,25 @@ function traceFrame(shape: Shape, camera: Camera, gridSize: number): Frame {
     traceSample(coarse, index, (index % width) + 0.5, Math.floor(index / width) + 0.5, start);
   });
 
-  const fine = createFrame(width * gridSize, height * gridSize);
+  const fine = createFrame(width * SUBSAMPLE_GRID_SIZE, height * SUBSAMPLE_GRID_SIZE);
   const depthLimit = EDGE_DEPTH_PIXELS / camera.pixelsPerMillimeter;
   startDepths.forEach((start, index) => {
     if (start === MISS) return;
     const isEdge = isEdgePixel(coarse, index, depthLimit);
-    const left = (index % width) * gridSize;
-    const top = Math.floor(index / width) * gridSize;
-    for (let row = top; row < top + gridSize; row++) {
-      for (let column = left; column < left + gridSize; column++) {
+    if (!isEdge && coarse.depths[index] === MISS) return;
+    const left = (index % width) * SUBSAMPLE_GRID_SIZE;
+    const top = Math.floor(index / width) * SUBSAMPLE_GRID_SIZE;
+    for (let row = top; row < top + SUBSAMPLE_GRID_SIZE; row++) {
+      for (let column = left; column < left + SUBSAMPLE_GRID_SIZE; column++) {
         const fineIndex = row * fine.width + column;
         if (isEdge) {
-          traceSample(fine, fineIndex, (column + 0.5) / gridSize, (row + 0.5) / gridSize, start);
+          traceSample(
+            fine,
+            fineIndex,
+            (column + 0.5) / SUBSAMPLE_GRID_SIZE,
+            (row + 0.5) / SUBSAMPLE_GRID_SIZE,
+            start,
+          );
         } else {
           fine.depths[fineIndex] = coarse.depths[index]!;
           fine.colors[fineIndex] = coarse.colors[index]!;
@@ -96,13 +108,13 @@ function traceFrame(shape: Shape, camera: Camera, gridSize: number): Frame {
       }
     }
   });
-  drawContours(fine, gridSize - 1, CONTOUR_DEPTH_MILLIMETERS + depthLimit);
+  drawContours(fine, CONTOUR_DEPTH_MILLIMETERS + depthLimit);
   return fine;
 }
 
 /** Renders `shape` to a PNG with a transparent background. */
-export function renderView(shape: Shape, camera: Camera, gridSize: number): Promise<Buffer> {
-  const { colors, width, height } = traceFrame(shape, camera, gridSize);
+export function renderView(shape: Shape, camera: Camera): Promise<Buffer> {
+  const { colors, width, height } = traceFrame(shape, camera);
   return sharp(new Uint8Array(colors.buffer), { raw: { width, height, channels: 4 } })
     .resize(camera.width, camera.height, { kernel: 'cubic' })
     .png({ compressionLevel: 1 })

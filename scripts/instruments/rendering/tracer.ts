@@ -1,4 +1,4 @@
-import { listCorners, measureBoundsDistance, type Shape } from '../geometry/shape';
+import { listCorners, measureBoundsDistance, packBounds, type Shape } from '../geometry/shape';
 import { dot, subtractVectors } from '../geometry/vector';
 import type { Camera } from './camera';
 import { createShader } from './shading';
@@ -9,7 +9,7 @@ const MAX_STEP_COUNT = 250;
 const MAX_STEP_LENGTH = 8;
 /** Below 1, because serrated and tapered shapes slightly overestimate their distance. */
 const STEP_FACTOR = 0.8;
-const HIT_TOLERANCE_PIXELS = 0.06;
+const HIT_TOLERANCE_PIXELS = 0.1;
 const ROOT_TILE_SIZE = 32;
 const LEAF_TILE_SIZE = 2;
 /** Radius of a tile's bounding ray relative to the tile size: half a diagonal plus a margin. */
@@ -25,6 +25,7 @@ export function createTracer(shape: Shape, camera: Camera) {
   );
   const nearDepth = Math.min(...cornerDepths) - 1;
   const farDepth = Math.max(...cornerDepths) + 1;
+  const box = packBounds([bounds]);
   const shade = createShader(shape, camera);
   const origin = { x: 0, y: 0, z: 0 };
 
@@ -46,7 +47,7 @@ export function createTracer(shape: Shape, camera: Camera) {
       const x = origin.x - back.x * depth;
       const y = origin.y - back.y * depth;
       const z = origin.z - back.z * depth;
-      const boundsDistance = measureBoundsDistance(bounds, x, y, z);
+      const boundsDistance = measureBoundsDistance(box, 0, x, y, z);
       const isOutsideBounds = boundsDistance > radius + 1;
       const distance = isOutsideBounds ? boundsDistance : measureDistance(x, y, z);
       if (distance < 0 && step > 0) {
