@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastProvider, { Toast } from 'toastify-react-native';
+
+import { createStyleHook, radii, shadows, spacing } from '@/shared/theme';
+
+import { Notice } from './Notice';
+
+type ToastTone = 'success' | 'error';
+
+export function showToast(message: string, tone: ToastTone = 'success'): void {
+  Toast.show({ type: tone, text1: message });
+}
+
+function ToastMessage({ message = '', tone }: { message?: string; tone: ToastTone }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.toast}>
+      <Notice isAnnounced tone={tone} message={message} />
+    </View>
+  );
+}
+
+const TOAST_RENDERERS = {
+  success: ({ text1 }: { text1?: string }) => <ToastMessage tone="success" message={text1} />,
+  error: ({ text1 }: { text1?: string }) => <ToastMessage tone="error" message={text1} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <ToastProvider
+      config={TOAST_RENDERERS}
+      useModal={false}
+      showProgressBar={false}
+      topOffset={insets.top + spacing.sm}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  toast: {
+    width: '90%',
+    maxWidth: 420,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,3 @@
+export * from './createStyleHook';
+export * from './ThemeProvider';
+export * from './tokens';
