@@ -14,6 +14,7 @@ export * from './IconButton';
 export * from './ImageViewer';
 export * from './Layout';
 export * from './ListRow';
+export * from './NameDialog';
 export * from './NotFoundScreen';
 export * from './Notice';
 export * from './Overlay';

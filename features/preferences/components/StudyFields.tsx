@@ -1,0 +1,54 @@
+import {
+  AppText,
+  Column,
+  ControlRow,
+  SegmentedControl,
+  Stepper,
+  type Choice,
+} from '@/shared/components/ui';
+
+import { updateSettings, useSetting } from '../stores/settingsStore';
+import { DAILY_LIMIT_RANGE, type Units } from '../types';
+
+const UNIT_CHOICES: Choice<Units>[] = [
+  { value: 'metric', label: 'Metric (°C, mL)' },
+  { value: 'us', label: 'US (°F, oz)' },
+];
+
+function formatHour(hour: number): string {
+  return `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export function StudyFields() {
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <AppText variant="subtitle">Units</AppText>
+        <SegmentedControl
+          label="Units"
+          choices={UNIT_CHOICES}
+          value={useSetting('units')}
+          onChange={(units) => updateSettings({ units })}
+        />
+      </Column>
+      <ControlRow title="Day starts at" description="Work nights? Pick an hour when you sleep.">
+        <Stepper
+          label="day start hour"
+          min={0}
+          max={23}
+          value={useSetting('dayStartHour')}
+          formatValue={formatHour}
+          onChange={(dayStartHour) => updateSettings({ dayStartHour })}
+        />
+      </ControlRow>
+      <ControlRow title="Daily maximum" description="The most questions in a day’s plan.">
+        <Stepper
+          label="daily maximum"
+          {...DAILY_LIMIT_RANGE}
+          value={useSetting('dailyQuestionLimit')}
+          onChange={(dailyQuestionLimit) => updateSettings({ dailyQuestionLimit })}
+        />
+      </ControlRow>
+    </Column>
+  );
+}

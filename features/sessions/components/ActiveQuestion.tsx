@@ -1,0 +1,106 @@
+import * as Haptics from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { Question } from '@/content';
+import { Button, ProgressBar, Row, Screen } from '@/shared/components/ui';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+
+import { showLeaveDialog } from '../services/sessionDialogs';
+import { answerQuestion, toggleFlag } from '../stores/activeSessionStore';
+import type { ActiveSession } from '../types';
+import { getOptionOrder } from '../utils/optionOrder';
+import { CountdownTimer } from './CountdownTimer';
+import { DomainBadge, QuestionActions } from './QuestionActions';
+import { QuestionView } from './QuestionView';
+import { SessionFooter } from './SessionFooter';
+import { SessionOverviewSheet, type OverviewPage } from './SessionOverviewSheet';
+
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function signalOutcome({ options, correctIndex }: Question, chosenIndex: number): void {
+  const isCorrect = chosenIndex === correctIndex;
+  const { Success, Error } = Haptics.NotificationFeedbackType;
+  void Haptics.notificationAsync(isCorrect ? Success : Error);
+  AccessibilityInfo.announceForAccessibility(
+    isCorrect ? 'Correct' : `Incorrect. The answer is: ${options[correctIndex]}`,
+  );
+}
+
+interface ActiveQuestionProps {
+  session: ActiveSession;
+  question: Question;
+}
+
+export function ActiveQuestion({ session, question }: ActiveQuestionProps) {
+  const [overviewPage, setOverviewPage] = useState<OverviewPage | null>(null);
+  const { currentIndex, questionIds, mode, startedAt, timeLimitSec } = session;
+  const response = session.responses[currentIndex];
+  const chosenIndex = response?.choice?.chosenIndex ?? null;
+  const position = `${currentIndex + 1} of ${questionIds.length}`;
+  const isTimed = timeLimitSec !== undefined;
+  const questionActions = <QuestionActions question={question} />;
+  useAnnouncement(`Question ${position}. ${question.stem}`);
+
+  function chooseOption(optionIndex: number) {
+    answerQuestion(currentIndex, optionIndex);
+    if (mode === 'study') signalOutcome(question, optionIndex);
+  }
+
+  return (
+    <>
+      <Screen
+        title={session.kind === 'visual' ? `Instrument ${position}` : position}
+        backIcon="close"
+        onBack={() => showLeaveDialog(session)}
+        headerRight={
+          isTimed ? (
+            <CountdownTimer startedAt={startedAt} timeLimitSec={timeLimitSec} />
+          ) : (
+            questionActions
+          )
+        }
+        subheader={<ProgressBar fraction={(currentIndex + 1) / questionIds.length} />}
+        footer={<SessionFooter session={session} onOpenOverview={setOverviewPage} />}
+        scrollKey={currentIndex}
+      >
+        {mode === 'study' ? (
+          <DomainBadge question={question} />
+        ) : (
+          <Row wrap justify="space-between">
+            <Button
+              tone="selection"
+              variant={response?.flagged ? 'filled' : 'text'}
+              icon={Flag}
+              label={response?.flagged ? 'Flagged' : 'Flag for review'}
+              accessibilityLabel={response?.flagged ? 'Flagged, remove flag' : undefined}
+              onPress={() => toggleFlag(currentIndex)}
+            />
+            {isTimed && questionActions}
+          </Row>
+        )}
+        <QuestionView
+          key={question.id}
+          question={question}
+          optionOrder={getOptionOrder(session.id, question.id)}
+          chosenIndex={chosenIndex}
+          isRevealed={mode === 'study' && chosenIndex !== null}
+          onChoose={chooseOption}
+        />
+      </Screen>
+      {isTimed && <KeepAwake />}
+      {overviewPage && (
+        <SessionOverviewSheet
+          session={session}
+          initialPage={overviewPage}
+          onClose={() => setOverviewPage(null)}
+        />
+      )}
+    </>
+  );
+}

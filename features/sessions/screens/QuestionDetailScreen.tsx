@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { findBankQuestion } from '@/content';
+import { AccessGate, canReviewQuestion } from '@/features/subscription';
+import { NotFoundScreen, Screen } from '@/shared/components/ui';
+
+import { DomainBadge, QuestionActions } from '../components/QuestionActions';
+import { QuestionView } from '../components/QuestionView';
+import { useStatistics } from '../hooks/useStatistics';
+
+const CONTENT_ORDER = [0, 1, 2, 3];
+
+/** One question with its answer, opened from the bookmarks or the review bank. */
+export function QuestionDetailScreen() {
+  const question = findBankQuestion(useLocalSearchParams<{ questionId: string }>().questionId);
+  const { seenQuestionIds } = useStatistics();
+  if (!question) return <NotFoundScreen />;
+  return (
+    <AccessGate
+      key={question.id}
+      isAllowed={(access) => canReviewQuestion(access, question, seenQuestionIds)}
+    >
+      <Screen title="Question" headerRight={<QuestionActions question={question} />}>
+        <DomainBadge question={question} />
+        <QuestionView
+          isRevealed
+          question={question}
+          optionOrder={CONTENT_ORDER}
+          chosenIndex={null}
+        />
+      </Screen>
+    </AccessGate>
+  );
+}

@@ -1,0 +1,89 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const HYPHENS_AND_SPACES = /[\s\u00ad\u2010-\u2015\u2212-]+/g;
+const SINGLE_QUOTES = /[\u2018\u2019\u02bc]/g;
+
+/** Folds case, accents, quotes, hyphens and white space. Other punctuation stays as text. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .replace(SINGLE_QUOTES, "'")
+    .replace(HYPHENS_AND_SPACES, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+export interface SearchFields {
+  /** The item's own name first, then its other names. */
+  names: readonly string[];
+  description?: string;
+}
+
+interface SearchText {
+  spaced: string;
+  /** Without spaces, so that "prevac", "pre-vac" and "pre vac" match one another. */
+  compact: string;
+}
+
+interface SearchEntry {
+  names: SearchText[];
+  description: SearchText;
+}
+
+function toSearchText(text: string): SearchText {
+  const spaced = normalizeSearchText(text);
+  return { spaced, compact: spaced.replace(/ /g, '') };
+}
+
+/** True when `query` occurs in `text` from the start of a word, whatever the spacing. */
+function matchesAtWordStart(text: SearchText, query: SearchText): boolean {
+  if (!text.compact.includes(query.compact)) return false;
+  let offset = 0;
+  return text.spaced.split(' ').some((word) => {
+    const isMatch = text.compact.startsWith(query.compact, offset);
+    offset += word.length;
+    return isMatch;
+  });
+}
+
+function containsQuery(text: SearchText, query: SearchText): boolean {
+  return text.spaced.includes(query.spaced) || matchesAtWordStart(text, query);
+}
+
+/** From the best kind of match to the weakest. */
+const MATCH_TESTS: ((entry: SearchEntry, query: SearchText) => boolean)[] = [
+  ({ names }, query) => names[0]?.compact === query.compact,
+  ({ names }, query) => names.some((name) => name.compact === query.compact),
+  ({ names }, query) => names.some((name) => name.compact.startsWith(query.compact)),
+  ({ names }, query) => names.some((name) => containsQuery(name, query)),
+  ({ names }, query) =>
+    query.spaced.split(' ').every((word) => names.some((name) => name.spaced.includes(word))),
+  ({ description }, query) => containsQuery(description, query),
+];
+
+/** Returns a search that ranks its matches, and returns every item for a blank query. */
+export function createSearch<Item extends object>(
+  getFields: (item: Item) => SearchFields,
+): (items: readonly Item[], query: string) => Item[] {
+  const entriesByItem = new WeakMap<Item, SearchEntry>();
+
+  function getEntry(item: Item): SearchEntry {
+    const cachedEntry = entriesByItem.get(item);
+    if (cachedEntry) return cachedEntry;
+    const { names, description = '' } = getFields(item);
+    const entry = { names: names.map(toSearchText), description: toSearchText(description) };
+    entriesByItem.set(item, entry);
+    return entry;
+  }
+
+  return (items, queryText) => {
+    const query = toSearchText(queryText);
+    if (query.compact === '') return [...items];
+    const itemsByRank = MATCH_TESTS.map((): Item[] => []);
+    for (const item of items) {
+      const entry = getEntry(item);
+      itemsByRank[MATCH_TESTS.findIndex((isMatch) => isMatch(entry, query))]?.push(item);
+    }
+    return itemsByRank.flat();
+  };
+}
