@@ -1,0 +1,11 @@
+import type { Plan } from '../types';
+
+export const PLAN_LABELS: Record<Plan['period'], { name: string; interval: string }> = {
+  monthly: { name: 'Monthly', interval: 'every month' },
+  quarterly: { name: 'Three months', interval: 'every 3 months' },
+  yearly: { name: 'Yearly', interval: 'every year' },
+};
+
+export function formatPlanPrice({ displayPrice, period }: Plan): string {
+  return `${displayPrice} ${PLAN_LABELS[period].interval}`;
+}
