@@ -1,0 +1,1 @@
+export { AboutExamsScreen as default } from '@/features/settings';

@@ -1,0 +1,1 @@
+export { DomainSetupScreen as default } from '@/features/practice';

@@ -1,0 +1,1 @@
+export { ReviewBankScreen as default } from '@/features/progress';

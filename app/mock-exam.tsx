@@ -1,0 +1,1 @@
+export { MockExamSetupScreen as default } from '@/features/sessions';

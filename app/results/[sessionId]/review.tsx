@@ -1,0 +1,1 @@
+export { MissedReviewScreen as default } from '@/features/sessions';

@@ -1,0 +1,8 @@
+require('tsx/cjs');
+const { createConfig } = require('../app.config.ts');
+
+module.exports = {
+  ...createConfig('../assets'),
+  platforms: ['ios', 'android', 'web'],
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
+};

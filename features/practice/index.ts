@@ -1,0 +1,2 @@
+export { DomainSetupScreen } from './screens/DomainSetupScreen';
+export { PracticeScreen } from './screens/PracticeScreen';

@@ -1,0 +1,30 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+
+import { getReviewBank } from '@/features/history';
+import { createQuickQuizRequest, openSession, useStatistics } from '@/features/sessions';
+import { EmptyState } from '@/shared/components/ui';
+
+import { SavedQuestionsScreen } from '../components/SavedQuestionsScreen';
+
+export function ReviewBankScreen() {
+  const { records } = useStatistics();
+  return (
+    <SavedQuestionsScreen
+      title="Missed questions"
+      questions={getReviewBank(records)}
+      getDetail={({ id }) => `${records.get(id)?.remainingReviewCount} right to clear`}
+      emptyState={
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title="Nothing to review"
+          message="A question you miss waits here until you get it right twice."
+          action={{
+            label: 'Start a Quick Quiz',
+            onPress: () => openSession(createQuickQuizRequest),
+          }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { SessionExpiryWatcher } from '@/features/sessions';
+import { useTheme } from '@/shared/theme';
+
+/** Puts the tabs under a screen that a deep link opens. */
+export const ROOT_ROUTE_SETTINGS = { anchor: '(tabs)' };
+
+export function RootLayout() {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      />
+      <SessionExpiryWatcher />
+    </>
+  );
+}

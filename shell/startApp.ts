@@ -1,0 +1,23 @@
+import { answersCollection, bookmarksCollection, sessionsCollection } from '@/features/history';
+import { settingsCollection } from '@/features/preferences';
+import { activeSessionCollection, recoverActiveSession } from '@/features/sessions';
+import { entitlementCollection } from '@/features/subscription';
+import { refreshClock } from '@/shared/hooks/useClock';
+import { hydrateCollections, type StoredCollection } from '@/shared/services/storage';
+
+export const COLLECTIONS: readonly StoredCollection[] = [
+  settingsCollection,
+  entitlementCollection,
+  activeSessionCollection,
+  sessionsCollection,
+  answersCollection,
+  bookmarksCollection,
+];
+
+/** Loads the stored records and completes interrupted work. Returns the unreadable collections. */
+export async function startApp(): Promise<StoredCollection[]> {
+  const unreadableCollections = await hydrateCollections(COLLECTIONS, Date.now());
+  refreshClock();
+  recoverActiveSession();
+  return unreadableCollections;
+}
