@@ -1,8 +1,14 @@
 import type { Instrument } from '../types';
+import abdominalRetractors from './abdominal-retractors.json';
+import boneRetractors from './bone-retractors.json';
+import doubleEndedRetractors from './double-ended-retractors.json';
 import fenestratedGraspers from './fenestrated-graspers.json';
+import frameRetractors from './frame-retractors.json';
 import graspers from './graspers.json';
 import gynecologicClamps from './gynecologic-clamps.json';
+import gynecologicForceps from './gynecologic-forceps.json';
 import hemostats from './hemostats.json';
+import hookRetractors from './hook-retractors.json';
 import needleHolders from './needle-holders.json';
 import probes from './probes.json';
 import scalpels from './scalpels.json';
@@ -14,13 +20,21 @@ import springNeedleHolders from './spring-needle-holders.json';
 import suction from './suction.json';
 import thumbForceps from './thumb-forceps.json';
 import thumbForcepsToothed from './thumb-forceps-toothed.json';
+import uterineInstruments from './uterine-instruments.json';
+import vaginalSpecula from './vaginal-specula.json';
 import vascularClamps from './vascular-clamps.json';
 
 const INSTRUMENT_FILES = [
+  abdominalRetractors,
+  boneRetractors,
+  doubleEndedRetractors,
   fenestratedGraspers,
+  frameRetractors,
   graspers,
   gynecologicClamps,
+  gynecologicForceps,
   hemostats,
+  hookRetractors,
   needleHolders,
   probes,
   scalpels,
@@ -32,6 +46,8 @@ const INSTRUMENT_FILES = [
   suction,
   thumbForceps,
   thumbForcepsToothed,
+  uterineInstruments,
+  vaginalSpecula,
   vascularClamps,
 ];
 
