@@ -1,7 +1,10 @@
+import { presetStore } from '@/features/cycles';
+import { productStore } from '@/features/dilution';
 import { answersCollection, bookmarksCollection, sessionsCollection } from '@/features/history';
 import { settingsCollection } from '@/features/preferences';
 import { activeSessionCollection, recoverActiveSession } from '@/features/sessions';
 import { entitlementCollection } from '@/features/subscription';
+import { trayStore } from '@/features/trays';
 import { refreshClock } from '@/shared/hooks/useClock';
 import { hydrateCollections, type StoredCollection } from '@/shared/services/storage';
 
@@ -12,6 +15,9 @@ export const COLLECTIONS: readonly StoredCollection[] = [
   sessionsCollection,
   answersCollection,
   bookmarksCollection,
+  presetStore.collection,
+  productStore.collection,
+  trayStore.collection,
 ];
 
 /** Loads the stored records and completes interrupted work. Returns the unreadable collections. */

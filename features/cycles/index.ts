@@ -1,0 +1,1 @@
+export { presetStore } from './stores/presetStore';

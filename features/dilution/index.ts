@@ -1,0 +1,1 @@
+export { productStore } from './stores/productStore';

@@ -1,0 +1,1 @@
+export { trayStore } from './stores/trayStore';
