@@ -1,6 +1,8 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const HYPHENS_AND_SPACES = /[\s\u00ad\u2010-\u2015\u2212-]+/g;
 const SINGLE_QUOTES = /[\u2018\u2019\u02bc]/g;
+const DOUBLE_QUOTES = /[\u201c\u201d]/g;
+const WORD_SEPARATORS = /([ /(["])/;
 
 /** Folds case, accents, quotes, hyphens and white space. Other punctuation stays as text. */
 export function normalizeSearchText(text: string): string {
@@ -8,6 +10,7 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFKD')
     .replace(COMBINING_MARKS, '')
     .replace(SINGLE_QUOTES, "'")
+    .replace(DOUBLE_QUOTES, '"')
     .replace(HYPHENS_AND_SPACES, ' ')
     .trim()
     .toLowerCase();
@@ -39,26 +42,33 @@ function toSearchText(text: string): SearchText {
 function matchesAtWordStart(text: SearchText, query: SearchText): boolean {
   if (!text.compact.includes(query.compact)) return false;
   let offset = 0;
-  return text.spaced.split(' ').some((word) => {
+  return text.spaced.split(WORD_SEPARATORS).some((token) => {
     const isMatch = text.compact.startsWith(query.compact, offset);
-    offset += word.length;
+    if (token !== ' ') offset += token.length;
     return isMatch;
   });
 }
 
-function containsQuery(text: SearchText, query: SearchText): boolean {
-  return text.spaced.includes(query.spaced) || matchesAtWordStart(text, query);
+/** True when each word of `query` starts a word of one of `texts`, in any order. */
+function matchesEveryWord(texts: readonly SearchText[], query: SearchText): boolean {
+  return query.spaced
+    .split(' ')
+    .every((word) =>
+      texts.some((text) => matchesAtWordStart(text, { spaced: word, compact: word })),
+    );
 }
 
 /** From the best kind of match to the weakest. */
 const MATCH_TESTS: ((entry: SearchEntry, query: SearchText) => boolean)[] = [
   ({ names }, query) => names[0]?.compact === query.compact,
   ({ names }, query) => names.some((name) => name.compact === query.compact),
+  ({ names }, query) => Boolean(names[0]?.compact.startsWith(query.compact)),
   ({ names }, query) => names.some((name) => name.compact.startsWith(query.compact)),
-  ({ names }, query) => names.some((name) => containsQuery(name, query)),
-  ({ names }, query) =>
-    query.spaced.split(' ').every((word) => names.some((name) => name.spaced.includes(word))),
-  ({ description }, query) => containsQuery(description, query),
+  ({ names }, query) => names.some((name) => matchesAtWordStart(name, query)),
+  ({ names }, query) => names.some((name) => name.spaced.includes(query.spaced)),
+  ({ names }, query) => matchesEveryWord(names, query),
+  ({ description }, query) => matchesAtWordStart(description, query),
+  ({ description }, query) => description.spaced.includes(query.spaced),
 ];
 
 /** Returns a search that ranks its matches, and returns every item for a blank query. */

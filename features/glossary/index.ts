@@ -1,0 +1,2 @@
+export { Glossary } from './components/Glossary';
+export { TermScreen } from './screens/TermScreen';

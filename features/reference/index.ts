@@ -1,0 +1,2 @@
+export { CardScreen } from './screens/CardScreen';
+export { ReferenceScreen } from './screens/ReferenceScreen';
