@@ -22,7 +22,7 @@ export const lightColors = {
   error: '#B42318',
   errorContainer: '#FBEAE8',
   /** The backdrop of the bundled images, which is the same in both themes. */
-  imageBackground: '#F2F5F8',
+  imageBackground: '#F4F8FB',
 };
 
 export type Colors = typeof lightColors;
@@ -50,7 +50,7 @@ export const darkColors: Colors = {
   warningContainer: '#2B2011',
   error: '#FF9D8F',
   errorContainer: '#2C1417',
-  imageBackground: '#F2F5F8',
+  imageBackground: '#F4F8FB',
 };
 
 /** A foreground color that has a matching `<tone>Container` background. */

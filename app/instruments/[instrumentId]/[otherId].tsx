@@ -1,0 +1,1 @@
+export { InstrumentComparisonScreen as default } from '@/features/instruments';

@@ -1,0 +1,1 @@
+export { InstrumentDetailScreen as default } from '@/features/instruments';

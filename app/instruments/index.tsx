@@ -1,0 +1,1 @@
+export { InstrumentListScreen as default } from '@/features/instruments';
