@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SessionExpiryWatcher } from '@/features/sessions';
+import { subscribeScheduleToHistory } from '@/features/study-plan';
 import { useTheme } from '@/shared/theme';
 
 /** Puts the tabs under a screen that a deep link opens. */
@@ -10,6 +12,7 @@ export const ROOT_ROUTE_SETTINGS = { anchor: '(tabs)' };
 export function RootLayout() {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  useEffect(() => subscribeScheduleToHistory(), []);
   return (
     <>
       <Stack

@@ -3,6 +3,11 @@ import { productStore } from '@/features/dilution';
 import { answersCollection, bookmarksCollection, sessionsCollection } from '@/features/history';
 import { settingsCollection } from '@/features/preferences';
 import { activeSessionCollection, recoverActiveSession } from '@/features/sessions';
+import {
+  flashcardScheduleCollection,
+  questionScheduleCollection,
+  sectionMarksCollection,
+} from '@/features/study-plan';
 import { entitlementCollection } from '@/features/subscription';
 import { trayStore } from '@/features/trays';
 import { refreshClock } from '@/shared/hooks/useClock';
@@ -15,6 +20,9 @@ export const COLLECTIONS: readonly StoredCollection[] = [
   sessionsCollection,
   answersCollection,
   bookmarksCollection,
+  questionScheduleCollection,
+  flashcardScheduleCollection,
+  sectionMarksCollection,
   presetStore.collection,
   productStore.collection,
   trayStore.collection,

@@ -19,6 +19,7 @@ import { formatCount } from '@/shared/utils/formatCount';
 
 import { ActionTile } from '../components/ActionTile';
 import { MainCard } from '../components/MainCard';
+import { MoreStudyOptions } from '../components/MoreStudyOptions';
 import { WeakAreaCard } from '../components/WeakAreaCard';
 import { getGreeting } from '../utils/greeting';
 
@@ -58,6 +59,7 @@ export function HomeScreen() {
         />
       </AdaptiveRow>
       <WeakAreaCard />
+      <MoreStudyOptions />
     </TabScreen>
   );
 }

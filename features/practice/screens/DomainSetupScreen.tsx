@@ -3,18 +3,23 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
 import { findDomain, getSubtopicName, getSubtopicQuestions, type Domain } from '@/content';
-import type { SessionMode } from '@/features/history';
-import { createPracticeRequest, openSession } from '@/features/sessions';
+import {
+  getAccuracy,
+  getScorePercent,
+  type QuestionRecords,
+  type SessionMode,
+} from '@/features/history';
+import { createPracticeRequest, openSession, useStatistics } from '@/features/sessions';
 import { canOpenItem, useAccess } from '@/features/subscription';
 import {
   Button,
   Caption,
   Card,
-  ChipGroup,
   Column,
   ControlRow,
   ListCard,
   NotFoundScreen,
+  RadioCardGroup,
   Screen,
   Section,
   SegmentedControl,
@@ -36,7 +41,15 @@ const MODE_DESCRIPTIONS: Record<SessionMode, string> = {
   test: 'Change answers freely, and see feedback at the end.',
 };
 
+function describeSubtopics(subtopicIds: readonly string[], records: QuestionRecords): string {
+  const questionCount = formatCount(getSubtopicQuestions(subtopicIds).length, 'question');
+  const score = getAccuracy(records, subtopicIds);
+  if (score.questionCount === 0) return questionCount;
+  return `${questionCount} · ${getScorePercent(score)}% correct`;
+}
+
 function DomainSetup({ domain }: { domain: Domain }) {
+  const { records } = useStatistics();
   const access = useAccess();
   const [subtopicId, setSubtopicId] = useState<string | null>(null);
   const [questionCount, setQuestionCount] = useState(DEFAULT_QUESTION_COUNT);
@@ -91,13 +104,21 @@ function DomainSetup({ domain }: { domain: Domain }) {
         />
       )}
       <Section title="Subtopic">
-        <ChipGroup
+        <RadioCardGroup
           label="Subtopic"
           value={subtopicId}
           onChange={setSubtopicId}
           choices={[
-            { value: null, label: 'All subtopics' },
-            ...domain.subtopics.map((id) => ({ value: id, label: getSubtopicName(id) })),
+            {
+              value: null,
+              label: 'All subtopics',
+              description: describeSubtopics(domain.subtopics, records),
+            },
+            ...domain.subtopics.map((id) => ({
+              value: id,
+              label: getSubtopicName(id),
+              description: describeSubtopics([id], records),
+            })),
           ]}
         />
       </Section>

@@ -11,6 +11,7 @@ import { formatCount } from '@/shared/utils/formatCount';
 import { DomainAccuracyChart } from '../components/DomainAccuracyChart';
 import { FirstQuizPrompt } from '../components/FirstQuizPrompt';
 import { MockTrendChart } from '../components/MockTrendChart';
+import { ReadinessSection } from '../components/ReadinessSection';
 import { SessionRow } from '../components/SessionRow';
 import { useBookmarkedQuestions } from '../hooks/useBookmarkedQuestions';
 
@@ -26,31 +27,39 @@ export function ProgressScreen() {
   const summary = `${formatCount(answerCount, 'answer')} · ${formatCount(sessions.length, 'finished session')}`;
   const recentSessions = sessions.slice(-RECENT_SESSION_COUNT).reverse();
 
+  const savedQuestionLinks = (
+    <RowGroup>
+      <ListRow
+        icon={RotateCcw}
+        title="Missed questions"
+        subtitle={`${getReviewBank(records).length} to review`}
+        onPress={() => router.push('/missed-questions')}
+      />
+      <ListRow
+        icon={Star}
+        tone="warning"
+        title="Bookmarks"
+        subtitle={`${bookmarkCount} saved`}
+        onPress={() => router.push('/bookmarks')}
+      />
+    </RowGroup>
+  );
+
   return (
     <TabScreen title="Progress" subtitle={hasProgress ? summary : undefined}>
       {hasProgress ? (
         <>
+          {savedQuestionLinks}
+          <ReadinessSection />
           <DomainAccuracyChart accuracies={accuracies} />
           <MockTrendChart sessions={sessions} />
         </>
       ) : (
-        <FirstQuizPrompt />
+        <>
+          <FirstQuizPrompt />
+          {savedQuestionLinks}
+        </>
       )}
-      <RowGroup>
-        <ListRow
-          icon={RotateCcw}
-          title="Missed questions"
-          subtitle={`${getReviewBank(records).length} to review`}
-          onPress={() => router.push('/missed-questions')}
-        />
-        <ListRow
-          icon={Star}
-          tone="warning"
-          title="Bookmarks"
-          subtitle={`${bookmarkCount} saved`}
-          onPress={() => router.push('/bookmarks')}
-        />
-      </RowGroup>
       {sessions.length > 0 && (
         <Section
           title="Session history"

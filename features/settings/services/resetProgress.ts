@@ -1,5 +1,10 @@
 import { answersCollection, bookmarksCollection, sessionsCollection } from '@/features/history';
 import { activeSessionCollection } from '@/features/sessions';
+import {
+  flashcardScheduleCollection,
+  questionScheduleCollection,
+  sectionMarksCollection,
+} from '@/features/study-plan';
 import { clearCollections } from '@/shared/services/storage';
 
 /** Keeps the settings, the entitlement, and saved trays, products and presets. */
@@ -9,5 +14,8 @@ export function resetProgress(): void {
     answersCollection,
     sessionsCollection,
     bookmarksCollection,
+    questionScheduleCollection,
+    flashcardScheduleCollection,
+    sectionMarksCollection,
   ]);
 }

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,7 +7,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 
 export interface AppPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -24,20 +23,13 @@ export function AppPressable({
   ...pressableProps
 }: AppPressableProps) {
   const isMotionReduced = useReducedMotion();
-  const lastPressMs = useRef(-Infinity);
-
-  function handlePress() {
-    const pressMs = performance.now();
-    if (!isRepeatable && pressMs - lastPressMs.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressMs.current = pressMs;
-    onPress();
-  }
+  const runOnce = useDoubleTapGuard();
 
   const pressedStyle = isMotionReduced ? styles.dimmed : styles.scaled;
   return (
     <Pressable
       role="button"
-      onPress={handlePress}
+      onPress={() => (isRepeatable ? onPress() : runOnce(onPress))}
       style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}
     />

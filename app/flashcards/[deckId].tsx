@@ -1,0 +1,1 @@
+export { FlashcardRoundScreen as default } from '@/features/study-plan';

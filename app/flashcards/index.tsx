@@ -1,0 +1,1 @@
+export { FlashcardDecksScreen as default } from '@/features/study-plan';

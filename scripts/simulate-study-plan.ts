@@ -1,0 +1,13 @@
+/** Prints the figures of docs/study-plan.md. An optional argument sets the seed. */
+import { simulatePlan } from './simulation/simulatePlan';
+import { simulateReadiness } from './simulation/simulateReadiness';
+
+const seed = process.argv[2] ?? 'traywise';
+
+console.table([simulateReadiness(seed, 1000)]);
+console.table(
+  [10, 40, 80, 150].map((dailyQuestionLimit) => ({
+    dailyQuestionLimit,
+    ...simulatePlan({ seed, dailyQuestionLimit }),
+  })),
+);
