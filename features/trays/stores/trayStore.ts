@@ -1,9 +1,9 @@
-import { z } from 'zod/v3';
-
 import { createSavedItemStore } from '@/shared/services/savedItemStore';
+
+import { myTraySchema } from '../types';
 
 export const trayStore = createSavedItemStore({
   key: 'myTrays',
   displayName: 'trays',
-  itemSchema: z.object({ id: z.string(), name: z.string() }),
+  itemSchema: myTraySchema,
 });

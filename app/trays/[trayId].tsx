@@ -1,0 +1,1 @@
+export { SavedTrayScreen as default } from '@/features/trays';

@@ -1,0 +1,1 @@
+export { TrayListScreen as default } from '@/features/trays';

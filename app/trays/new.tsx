@@ -1,0 +1,1 @@
+export { NewTrayScreen as default } from '@/features/trays';
