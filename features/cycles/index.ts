@@ -1,1 +1,2 @@
+export { CycleCalculatorScreen } from './screens/CycleCalculatorScreen';
 export { presetStore } from './stores/presetStore';

@@ -1,9 +1,9 @@
-import { z } from 'zod/v3';
-
 import { createSavedItemStore } from '@/shared/services/savedItemStore';
 
-export const presetStore = createSavedItemStore({
+import { presetSchema, type Preset } from '../types';
+
+export const presetStore = createSavedItemStore<Preset>({
   key: 'presets',
   displayName: 'presets',
-  itemSchema: z.object({ id: z.string(), name: z.string() }),
+  itemSchema: presetSchema,
 });

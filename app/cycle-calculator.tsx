@@ -1,0 +1,1 @@
+export { CycleCalculatorScreen as default } from '@/features/cycles';
