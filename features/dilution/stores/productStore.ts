@@ -1,9 +1,10 @@
-import { z } from 'zod/v3';
-
+import type { DilutionProduct } from '@/content/dilution';
 import { createSavedItemStore } from '@/shared/services/savedItemStore';
 
-export const productStore = createSavedItemStore({
+import { productSchema } from '../utils/productSchema';
+
+export const productStore = createSavedItemStore<DilutionProduct>({
   key: 'dilutionProducts',
   displayName: 'products',
-  itemSchema: z.object({ id: z.string(), name: z.string() }),
+  itemSchema: productSchema,
 });

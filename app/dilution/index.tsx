@@ -1,0 +1,1 @@
+export { DilutionScreen as default } from '@/features/dilution';

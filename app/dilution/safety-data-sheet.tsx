@@ -1,0 +1,1 @@
+export { SdsReferenceScreen as default } from '@/features/dilution';
