@@ -19,7 +19,7 @@ export const CARD_GROUPS: Record<CardBody, CardGroup> = {
   standards: {
     name: 'Processing standards',
     shortName: 'Standards',
-    description: 'Sterilization, endoscopes, packaging and storage',
+    description: 'Sterilization, endoscopes and packaging',
     icon: BookMarked,
   },
   safety: {

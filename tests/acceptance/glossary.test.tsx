@@ -9,6 +9,7 @@ import { advanceTime, launchOnboardedApp, press, screen, typeText } from '../sup
 
 const { letters } = createAlphabeticalList(sortTerms(TERMS));
 const LETTER_HEIGHT = 20;
+const SCROLL_DURATION_MS = 500;
 
 const getLetterIndex = () => screen.getByRole('adjustable', { name: 'Jump to letter' });
 
@@ -22,15 +23,15 @@ async function openGlossary(): Promise<void> {
 async function touchLetters(touchedLetters: string[]): Promise<void> {
   const layout = { height: letters.length * LETTER_HEIGHT };
   fireEvent(getLetterIndex(), 'layout', { nativeEvent: { layout } });
-  await advanceTime(100);
+  await advanceTime(0);
   const events = touchedLetters.map((letter) => ({ y: letters.indexOf(letter) * LETTER_HEIGHT }));
   act(() => fireGestureHandler(getByGestureTestId('letter-index'), events));
-  await advanceTime(100);
+  await advanceTime(SCROLL_DURATION_MS);
 }
 
 async function adjustLetter(actionName: 'increment' | 'decrement'): Promise<void> {
   fireEvent(getLetterIndex(), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime(100);
+  await advanceTime(SCROLL_DURATION_MS);
 }
 
 it('acceptance check 9: "hld" shows high-level disinfection with its exam context', async () => {

@@ -30,8 +30,6 @@ function getCard(isMatch: (card: RegulationCard) => boolean): RegulationCard {
 const freeCard = getCard(({ free }) => free);
 const lockedCard = getCard(({ free }) => !free);
 
-afterEach(() => jest.mocked(cardQuestions.getCardQuestions).mockRestore?.());
-
 describe('card list', () => {
   it('lists four groups, with three cards of each unlocked for a free learner', async () => {
     await launchOnboardedApp({ url: '/reference' });
@@ -131,11 +129,12 @@ describe('card', () => {
   });
 
   it('has no practice button when no question links to it', async () => {
-    jest.spyOn(cardQuestions, 'getCardQuestions').mockReturnValue([]);
+    const spy = jest.spyOn(cardQuestions, 'getCardQuestions').mockReturnValue([]);
     await launchOnboardedApp({ url: `/cards/${freeCard.id}` });
 
     expect(screen.getByText(freeCard.examTip)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Practice/ })).toBeNull();
+    spy.mockRestore();
   });
 });
 

@@ -8,7 +8,7 @@ import { createStyleHook, spacing } from '@/shared/theme';
 
 import { createAlphabeticalList, type GlossaryRow } from '../utils/alphabeticalList';
 import { LetterIndex } from './LetterIndex';
-import { TermCard } from './TermCards';
+import { CompactTermCard } from './TermCards';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
@@ -16,7 +16,7 @@ function GlossaryListItem({ row }: { row: GlossaryRow }) {
   const styles = useStyles();
   return row.term ? (
     <View style={styles.term}>
-      <TermCard term={row.term} />
+      <CompactTermCard term={row.term} />
     </View>
   ) : (
     <View style={styles.heading}>
@@ -43,7 +43,7 @@ export function AlphabeticalTermList({ sortedTerms }: { sortedTerms: readonly Te
 
   function scrollToLetter(index: number) {
     setLetterIndex(index);
-    void listRef.current?.scrollToIndex({ index: headingIndices[index] ?? 0 });
+    void listRef.current?.scrollToIndex({ index: headingIndices[index] ?? 0, animated: false });
   }
 
   function trackVisibleLetter({ viewableItems }: { viewableItems: ViewToken<GlossaryRow>[] }) {

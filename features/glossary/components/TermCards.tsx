@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { Term } from '@/content';
 import {
   AppText,
+  Caption,
   Column,
   Icon,
   ListCard,
@@ -11,21 +12,49 @@ import {
   PressableCard,
   Row,
 } from '@/shared/components/ui';
-import { useTheme } from '@/shared/theme';
+import { createStyleHook, spacing, typography, useTheme } from '@/shared/theme';
+
+/** The largest scale at which a long word fits beside the letter index at 320 points. */
+const LARGE_NAME_SCALE = 1.4;
+
+function getTermSummary({ expansion, definition }: Term): string {
+  return expansion || definition;
+}
 
 function openTerm({ id }: Term): void {
   router.push(`/glossary/${id}`);
 }
 
-/** Large text omits the definition, which would fill the list's viewport. */
-export function TermCard({ term }: { term: Term }) {
+/** Has one height for every term, so FlashList's estimated offset of a distant letter is exact. */
+export function CompactTermCard({ term }: { term: Term }) {
+  const styles = useStyles();
   const { isLargeText } = useTheme();
+  const summary = getTermSummary(term);
   return (
-    <ListCard
-      title={term.term}
-      subtitle={term.expansion || (isLargeText ? undefined : term.definition)}
+    <PressableCard
+      aria-label={`${term.term}, ${summary}`}
       onPress={() => openTerm(term)}
-    />
+      style={styles.compactCard}
+    >
+      {isLargeText ? (
+        <AppText variant="subtitle" maxScale={LARGE_NAME_SCALE} numberOfLines={2}>
+          {term.term}
+        </AppText>
+      ) : (
+        <>
+          <AppText variant="subtitle" numberOfLines={1}>
+            {term.term}
+          </AppText>
+          <Caption numberOfLines={1}>{summary}</Caption>
+        </>
+      )}
+    </PressableCard>
+  );
+}
+
+export function TermCard({ term }: { term: Term }) {
+  return (
+    <ListCard title={term.term} subtitle={getTermSummary(term)} onPress={() => openTerm(term)} />
   );
 }
 
@@ -52,3 +81,18 @@ export function ExpandedTermCard({ term }: { term: Term }) {
     </PressableCard>
   );
 }
+
+const useStyles = createStyleHook(({ fontScale, isLargeText }) => {
+  const { subtitle, caption } = typography;
+  const textHeight = isLargeText
+    ? 2 * subtitle.lineHeight * Math.min(fontScale, LARGE_NAME_SCALE)
+    : (subtitle.lineHeight + caption.lineHeight) * fontScale;
+  return {
+    compactCard: {
+      height: Math.ceil(textHeight) + spacing.xl,
+      justifyContent: 'center',
+      gap: 0,
+      paddingVertical: 0,
+    },
+  };
+});
