@@ -9,19 +9,22 @@ export type LoadType = (typeof LOAD_TYPES)[number];
 export type CycleTemperatureC = (typeof CYCLE_TEMPERATURES_C)[number];
 
 export const CYCLE_SOURCES = {
-  cdcTable: 'CDC, Guideline for Disinfection and Sterilization in Healthcare Facilities, Table 7',
+  cdcTable:
+    'Table 7 of the CDC Guideline for Disinfection and Sterilization in Healthcare Facilities',
   clearedLabels: 'FDA 510(k) summaries of sterilization products',
   immediateUseTables: 'Immediate-use cycle tables from Infection Control Today and Pacific BioLabs',
 };
 
+const ROUTINE_BI_RULE = 'At least weekly, preferably daily, and in every load with implants.';
+
 export const BI_RULES = {
   terminal: {
-    routine: 'At least weekly, preferably daily, and in every load with implants.',
+    routine: ROUTINE_BI_RULE,
     implant:
       'Required in this load, in a challenge device with a Type 5 integrator. Hold the implant until the BI reads negative.',
   },
   immediateUse: {
-    routine: 'At least weekly, preferably daily, and in every load with implants.',
+    routine: ROUTINE_BI_RULE,
     implant:
       'Required in this load, with a Type 5 integrator. An implant goes through an immediate-use cycle only in a documented emergency.',
   },

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { CYCLE_TYPES, LOAD_TYPES } from '@/content/cycles';
 import { nameSchema } from '@/shared/utils/savedItems';
 
-const cycleInputSchema = z.object({
+export const cycleInputSchema = z.object({
   cycleType: z.enum(CYCLE_TYPES),
   loadType: z.enum(LOAD_TYPES),
   tempC: z.union([z.literal(121), z.literal(132), z.literal(135)]),

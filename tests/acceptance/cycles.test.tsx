@@ -1,15 +1,8 @@
 import { presetStore } from '@/features/cycles';
 
-import {
-  launchOnboardedApp,
-  press,
-  restartApp,
-  screen,
-  typeText,
-  type LaunchOptions,
-} from '../support/app';
+import { launchOnboardedApp, press, restartApp, screen, typeText } from '../support/app';
 
-const CALCULATOR: LaunchOptions = { scenario: 'subscribed', url: '/cycle-calculator' };
+const CALCULATOR = { scenario: 'subscribed', url: '/cycle-calculator' } as const;
 
 const PRESET = { id: 'p1', name: 'Linens', cycleType: 'gravity', loadType: 'textiles', tempC: 132 };
 

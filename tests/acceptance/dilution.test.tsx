@@ -1,15 +1,8 @@
 import { productStore } from '@/features/dilution';
 
-import {
-  launchOnboardedApp,
-  press,
-  restartApp,
-  screen,
-  typeText,
-  type LaunchOptions,
-} from '../support/app';
+import { launchOnboardedApp, press, restartApp, screen, typeText } from '../support/app';
 
-const CALCULATOR: LaunchOptions = { scenario: 'subscribed', url: '/dilution' };
+const CALCULATOR = { scenario: 'subscribed', url: '/dilution' } as const;
 
 const PRODUCT = {
   id: 'p1',

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CycleType } from '@/content/cycles';
 import { ListRow, Notice, RowGroup, SwitchRow } from '@/shared/components/ui';
-import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { spacing } from '@/shared/theme';
 
 import type { CycleInput } from '../types';
@@ -23,7 +22,6 @@ interface CycleDetailsProps {
 }
 
 export function CycleDetails({ input, result, onImplantChange }: CycleDetailsProps) {
-  useAnnouncement(`Biological indicator: ${result.biRequirement}`);
   return (
     <>
       {input.loadType === 'unwrapped' && (

@@ -71,7 +71,7 @@ export function CycleDiagram({ cycleType, hasDryingPhase }: CycleDiagramProps) {
             variant="caption"
             color="onPrimary"
             align="center"
-            maxScale={1.2}
+            maxScale={1.1}
             style={{ flex: width }}
           >
             {label}

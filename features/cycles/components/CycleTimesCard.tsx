@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
-
 import { AdaptiveRow, AppText, Card, Column } from '@/shared/components/ui';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { createStyleHook, spacing } from '@/shared/theme';
 
 import type { CycleInput } from '../types';
 import { formatMinuteRange } from '../utils/cycleLabels';
@@ -21,6 +20,7 @@ function describeTime({ label, range }: CycleTime): string {
 }
 
 function TimeFigure(time: CycleTime) {
+  const styles = useStyles();
   return (
     <Column accessible aria-label={describeTime(time)} style={styles.figure}>
       <AppText variant="caption" weight="medium" color="onPrimaryVariant">
@@ -36,7 +36,7 @@ function TimeFigure(time: CycleTime) {
           </AppText>
         </>
       ) : (
-        <AppText variant="subtitle" color="onPrimary">
+        <AppText variant="subtitle" color="onPrimary" style={styles.unconfirmedTime}>
           {UNCONFIRMED_TIME_TEXT}
         </AppText>
       )}
@@ -50,7 +50,9 @@ export function CycleTimesCard({ input, result }: { input: CycleInput; result: C
     { label: 'Dry', range: result.dry },
     { label: 'Total', range: result.total },
   ];
-  useAnnouncement(times.map(describeTime).join('. '));
+  useAnnouncement(
+    [...times.map(describeTime), `Biological indicator: ${result.biRequirement}`].join('. '),
+  );
   return (
     <Card isPrimary>
       <AdaptiveRow align="flex-start">
@@ -66,4 +68,7 @@ export function CycleTimesCard({ input, result }: { input: CycleInput; result: C
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, flexShrink: 1 } });
+const useStyles = createStyleHook(({ fontScale }) => ({
+  figure: { flexGrow: 1, flexShrink: 1 },
+  unconfirmedTime: { maxWidth: 80 * fontScale, marginTop: spacing.xs },
+}));

@@ -6,7 +6,6 @@ import {
   Notice,
   Screen,
   SegmentedControl,
-  showToast,
   ToolDisclaimer,
   type Choice,
 } from '@/shared/components/ui';
@@ -15,7 +14,7 @@ import { CycleDetails } from '../components/CycleDetails';
 import { CycleInputs } from '../components/CycleInputs';
 import { CycleTimesCard } from '../components/CycleTimesCard';
 import { PresetSection } from '../components/PresetSection';
-import type { CycleInput, Preset } from '../types';
+import { cycleInputSchema, type CycleInput, type Preset } from '../types';
 import { lookUpCycle } from '../utils/lookUpCycle';
 
 const UNIT_CHOICES: Choice<Units>[] = [
@@ -40,11 +39,10 @@ function CycleCalculator() {
 
   const updateInput = (changes: Partial<CycleInput>) => setInput({ ...input, ...changes });
 
-  function openPreset({ id, name, ...presetInput }: Preset) {
-    setInput(presetInput);
-    setOpenPresetId(id);
+  function openPreset(preset: Preset) {
+    setInput(cycleInputSchema.parse(preset));
+    setOpenPresetId(preset.id);
     setScrollKey(scrollKey + 1);
-    showToast(`Opened “${name}”`);
   }
 
   return (

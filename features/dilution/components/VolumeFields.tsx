@@ -1,26 +1,32 @@
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Row, SegmentedControl } from '@/shared/components/ui';
-import { createStyleHook, spacing, typography } from '@/shared/theme';
+import { Column, Row, SegmentedControl } from '@/shared/components/ui';
+import { spacing, typography, useTheme } from '@/shared/theme';
 
 import { VOLUME_UNITS } from '../types';
 import { DecimalField } from './FormFields';
 
 const UNIT_CHOICES = VOLUME_UNITS.map((unit) => ({ value: unit, label: unit }));
 
+/** Below this screen width, divided by `fontScale`, the unit control leaves the field no room. */
+const MIN_SINGLE_ROW_WIDTH = 350;
+
 export function VolumeFields() {
-  const styles = useStyles();
+  const { fontScale } = useTheme();
+  const isStacked = useWindowDimensions().width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const { field: unit } = useController({
     name: 'target.volumeUnit',
     rules: { deps: ['target.volume'] },
   });
+  const Container = isStacked ? Column : Row;
+  const fieldLabelHeight = typography.caption.lineHeight * fontScale + spacing.xs;
   return (
-    <Row gap="md" align="flex-start" style={styles.row}>
-      <View style={styles.volume}>
+    <Container gap="md" align={isStacked ? 'stretch' : 'flex-start'}>
+      <Column grow={!isStacked}>
         <DecimalField name="target.volume" label="Volume to make" />
-      </View>
-      <View style={styles.unit}>
+      </Column>
+      <View style={!isStacked && { marginTop: fieldLabelHeight }}>
         <SegmentedControl
           label="Volume unit"
           choices={UNIT_CHOICES}
@@ -28,15 +34,6 @@ export function VolumeFields() {
           onChange={unit.onChange}
         />
       </View>
-    </Row>
+    </Container>
   );
 }
-
-const useStyles = createStyleHook(({ fontScale, isLargeText }) => {
-  const labelHeight = typography.caption.lineHeight * fontScale + spacing.xs;
-  return {
-    row: isLargeText ? { flexDirection: 'column', alignItems: 'stretch' } : {},
-    volume: isLargeText ? {} : { flex: 1 },
-    unit: isLargeText ? {} : { marginTop: labelHeight },
-  };
-});

@@ -9,6 +9,7 @@ import { BUNDLED_PRODUCTS } from '@/content/dilution';
 import { useSetting } from '@/features/preferences';
 import { AccessGate } from '@/features/subscription';
 import { Button, Caption, ListCard, Notice, Screen, ToolDisclaimer } from '@/shared/components/ui';
+import { useTheme } from '@/shared/theme';
 
 import { CalculationSteps } from '../components/CalculationSteps';
 import { MixResultCard } from '../components/MixResultCard';
@@ -39,6 +40,7 @@ function openNewProductForm(ratio: Ratio | undefined): void {
 }
 
 function DilutionCalculator() {
+  const { isLargeText } = useTheme();
   const { productId } = useLocalSearchParams<{ productId?: string }>();
   const savedProduct = productStore.collection.useValue().find(({ id }) => id === productId);
   const product = savedProduct ?? BUNDLED_PRODUCTS.find(({ id }) => id === productId);
@@ -67,6 +69,7 @@ function DilutionCalculator() {
         title={product?.name ?? 'Choose a product'}
         subtitle={product ? describeProductRatio(product) : 'Or type a ratio below'}
         accessibilityLabel={product && `Change product, ${product.name}`}
+        trailing={isLargeText ? false : undefined}
         onPress={() => showSheet('products')}
       />
       <FormProvider {...form}>
@@ -75,7 +78,7 @@ function DilutionCalculator() {
       </FormProvider>
       {isReadyToUse && <ReadyToUseResult product={product} />}
       {input && <MixResultCard input={input} contactTime={formatContactTime(product)} />}
-      {!input && !isReadyToUse && <Notice message="Fix the marked field to see the mix." />}
+      {!input && !isReadyToUse && <Notice message="Fix the marked fields to see the mix." />}
       {product && !savedProduct && (
         <Caption align="center">A generic example. The product’s label governs.</Caption>
       )}
