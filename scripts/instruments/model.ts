@@ -2,7 +2,7 @@ import type { Shape } from './geometry/shape';
 import type { Point } from './geometry/vector';
 
 /** Degrees. `tilt` 0 looks down from +z and 90 looks from -y; a negative `yaw` faces the tip. */
-export interface ViewAngles {
+interface ViewAngles {
   tilt: number;
   yaw: number;
 }
@@ -14,8 +14,6 @@ export const VIEW_PRESETS = {
   side: { tilt: 85, yaw: 0 },
   tip: { tilt: 50, yaw: -36 },
   end: { tilt: 70, yaw: -60 },
-  rear: { tilt: 60, yaw: 30 },
-  underside: { tilt: 130, yaw: -25 },
 } satisfies Record<string, ViewAngles>;
 
 export type View = keyof typeof VIEW_PRESETS | ViewAngles;

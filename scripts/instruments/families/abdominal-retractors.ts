@@ -94,28 +94,29 @@ function createHeartTip(): Shape {
   const rim = createTube({
     radius: 2.6,
     path: [
-      { x: 0, y: 16, radius: 1.2 },
-      { x: 10, y: 20, radius: 2.2 },
-      { x: 24, y: 33, radius: 2.6 },
-      { x: 44, y: 32 },
-      { x: 52, y: 14 },
-      { x: 44, y: 4 },
-      { x: 37, y: 0 },
+      { x: -14, y: 15.6, radius: 1 },
+      { x: 2, y: 18, radius: 1.6 },
+      { x: 22, y: 28, radius: 2.4 },
+      { x: 40, y: 33, radius: 2.6 },
+      { x: 51, y: 22 },
+      { x: 49, y: 8 },
+      { x: 44, y: 0 },
     ],
   });
   const halfOutline = [
-    { x: -3, y: 16 },
-    { x: 10, y: 21 },
-    { x: 24, y: 30 },
-    { x: 33, y: 31.5 },
-    { x: 43, y: 28.5 },
-    { x: 48.5, y: 17 },
-    { x: 44, y: 6 },
+    { x: -14, y: 15.6 },
+    { x: 2, y: 19 },
+    { x: 22, y: 27 },
+    { x: 32, y: 30 },
+    { x: 40, y: 30 },
+    { x: 46, y: 26 },
+    { x: 49.5, y: 17 },
+    { x: 48, y: 8 },
   ];
   const mirroredOutline = halfOutline.map(({ x, y }) => ({ x, y: -y })).reverse();
   const plate = createPlate({
     thickness: 2,
-    outline: [...halfOutline, { x: 37, y: 0 }, ...mirroredOutline],
+    outline: [...halfOutline, { x: 44, y: 0 }, ...mirroredOutline],
   });
   return unite([plate, mirrorPair(rim, 'y')], 0.6);
 }
@@ -123,7 +124,7 @@ function createHeartTip(): Shape {
 /** A long curved blade that ends in a heart-shaped tip. */
 function createHarrington(): InstrumentModel {
   const bladeX = 305;
-  const tipRootZ = -58;
+  const tipRootZ = -50;
   const blade = createRibbon({
     widthAxis: 'y',
     path: [
@@ -131,8 +132,8 @@ function createHarrington(): InstrumentModel {
       { x: 160, thickness: 4 },
       { x: 200, z: 2, width: 18, thickness: 2.6 },
       { x: 245, z: 12, width: 33, thickness: 2 },
-      { x: 295, z: 2 },
-      { x: bladeX, z: -35 },
+      { x: bladeX, z: 6 },
+      { x: bladeX, z: -28 },
       { x: bladeX, z: tipRootZ },
     ],
   });
@@ -140,8 +141,8 @@ function createHarrington(): InstrumentModel {
   return {
     shape: unite([createGripHandle(), blade, tip]),
     view: { tilt: 58, yaw: 32 },
-    wideDetail: { target: { x: 270, z: -52 }, width: 310, view: BLADE_FACE_VIEW },
-    closeDetail: { target: { x: bladeX, z: -77 }, width: 120, view: { tilt: 80, yaw: -72 } },
+    wideDetail: { target: { x: 292, z: -46 }, width: 280, view: { tilt: 76, yaw: 58 } },
+    closeDetail: { target: { x: bladeX, z: -68 }, width: 125, view: { tilt: 62, yaw: -76 } },
   };
 }
 

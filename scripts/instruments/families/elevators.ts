@@ -40,14 +40,18 @@ function createKey(): InstrumentModel {
       { x: 110, width: 7, thickness: 7 },
       { x: 140, width: 6, thickness: 5.6 },
       { x: 158, width: 6.4, thickness: 4.4 },
-      { x: 172, z: 0.6, width: 12.4, thickness: 3 },
-      { x: 182, width: 13, thickness: 2.6 },
-      { x: length, z: -2, thickness: 2.4 },
+      { x: 172, z: 1.6, width: 12.4, thickness: 3 },
+      { x: 182, z: 0.8, width: 13, thickness: 2.6 },
+      { x: length, z: -2.6, thickness: 2.4 },
     ],
     modify: (distance, { fromEnd, normal, halfThickness }) =>
       smoothMax(distance, normal + halfThickness - 0.2 - fromEnd * 0.4, 0.05),
   });
-  return { shape: unite([cutHexagonalFlats(handle, 11.8), blade], 0.6), ...BLADE_DETAILS };
+  return {
+    shape: unite([cutHexagonalFlats(handle, 11.8), blade], 0.6),
+    ...BLADE_DETAILS,
+    closeDetail: { target: 'tip', width: 46, view: { tilt: 76, yaw: -10 } },
+  };
 }
 
 /** A rounded, flat-faced paddle ends a long shaft with a two-handed knurled grip. */

@@ -68,7 +68,7 @@ function createVienna(): InstrumentModel {
     (x, y) => 0.6 + Math.max(x - bladeLength + 9, 0) ** 2 * 0.025 - y,
     0.4,
   );
-  const blade = translate(rotate(halfCone, 'y', -72), { x: 32, y: 2.4, z: -3 });
+  const blade = translate(rotate(halfCone, 'y', -62), { x: 32, y: 2.4, z: -3 });
   const arm = createRibbon({
     widthAxis: 'z',
     path: [
@@ -87,9 +87,9 @@ function createVienna(): InstrumentModel {
       joint,
       createScrew({ radius: 3, height: 9.6 }),
     ]),
-    view: { tilt: 40, yaw: 0 },
-    wideDetail: { target: { x: 34, z: 13 }, width: 112, view: { tilt: 80, yaw: -74 } },
-    closeDetail: { target: { x: 28, z: 8 }, width: 60, view: { tilt: 14, yaw: 0 } },
+    view: { tilt: 40, yaw: -12 },
+    wideDetail: { target: { x: 30, z: 11 }, width: 112, view: { tilt: 62, yaw: -56 } },
+    closeDetail: { target: { x: 34, z: 13 }, width: 68, view: { tilt: 58, yaw: -90 } },
   };
 }
 

@@ -115,7 +115,7 @@ function createRandall(): InstrumentModel {
   });
   const model = createJawModel(clamp, {
     wideDetail: { target: { x: 64, z: 21 }, width: 112 },
-    closeDetail: { target: { x: 82, z: 33 }, width: 42, view: { tilt: 70, yaw: -35 } },
+    closeDetail: { target: { x: 82, z: 33 }, width: 46, view: { tilt: 48, yaw: 30 } },
   });
   return { ...model, view: { tilt: 44, yaw: 0 } };
 }

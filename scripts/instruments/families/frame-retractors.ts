@@ -84,8 +84,8 @@ function createBalfour(): InstrumentModel {
   const arms = mirrorPair(translate(createBalfourArm(), { x: armX }), 'x');
   return {
     shape: unite([...bars, arms, createBalfourCenterBlade()]),
-    view: { tilt: 54, yaw: 14 },
-    wideDetail: { target: { y: -95, z: -24 }, width: 300, view: { tilt: 74, yaw: -14 } },
+    view: { tilt: 64, yaw: 12 },
+    wideDetail: { target: { y: -36, z: -14 }, width: 260, view: { tilt: 66, yaw: -48 } },
     closeDetail: { target: { x: armX, y: -122, z: -29 }, width: 140, view: { tilt: 70, yaw: -55 } },
   };
 }

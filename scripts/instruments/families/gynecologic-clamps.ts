@@ -144,7 +144,7 @@ function createBozeman(): InstrumentModel {
     shape,
     view: 'oblique',
     wideDetail: { shape: clamp.half, target: 'tip', width: 66, view: 'side' },
-    closeDetail: { target: { x: -41, z: -8 }, width: 280, view: { tilt: 90, yaw: 0 } },
+    closeDetail: { shape: clamp.open(7), target: 'tip', width: 46, view: 'oblique' },
   };
 }
 

@@ -1,6 +1,6 @@
 import {
   createCylinder,
-  createEllipsoid,
+  createRibbon,
   createScissorsModel,
   evaluateTriangleWave,
   interpolate,
@@ -24,11 +24,18 @@ function cutNotch(
   );
 }
 
-/** Angled blades; the longer, lower one ends in a flattened probe. */
+/** Angled blades; the longer, lower one ends in a flattened guard. */
 function createLister(): InstrumentModel {
-  const probe = createEllipsoid({
-    size: { x: 14, y: 4.2, z: 7.5 },
-    center: { x: 55, y: 2.4, z: 0.8 },
+  const guard = createRibbon({
+    widthAxis: 'z',
+    roundness: 1,
+    endRadius: 4,
+    path: [
+      { x: 42, y: 3.1, z: 0.8, width: 1.8, thickness: 1.6 },
+      { x: 49, y: 2.9, z: 0.8, width: 5, thickness: 1.9 },
+      { x: 55, y: 2.5, z: 0.8, width: 8.6 },
+      { x: 61, y: 1.4, z: 0.8, width: 8, thickness: 1.5 },
+    ],
   });
   const hinge = createProfiledScissors({
     jointWidth: 11,
@@ -46,15 +53,15 @@ function createLister(): InstrumentModel {
       { x: 44, edgeY: -1.1, spineY: 3.9, thickness: 1.8 },
       { x: 53, edgeY: 0.8, spineY: 3.4, thickness: 1.6 },
     ],
-    modifyBlade: (member, isMating) => (isMating ? unite([member, probe], 1.2) : member),
+    modifyBlade: (member, isMating) => (isMating ? unite([member, guard], 1.2) : member),
   });
   return createScissorsModel(hinge, {
     wideDetail: { width: 110, target: { x: 18, y: 16 } },
     closeDetail: {
       shape: hinge.open(14),
       width: 44,
-      view: { tilt: 42, yaw: -8 },
-      target: { x: 40, y: 28 },
+      view: { tilt: 56, yaw: -22 },
+      target: { x: 42, y: 28 },
     },
   });
 }

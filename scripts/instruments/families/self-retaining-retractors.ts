@@ -1,4 +1,5 @@
 import {
+  bend,
   createCylinder,
   createRetractorFrame,
   createRibbon,
@@ -87,12 +88,11 @@ function createGelpi(): InstrumentModel {
 
 /** Long arms that angle downward, with four prongs facing four. */
 function createCerebellar(): InstrumentModel {
-  const elbow = { x: 68, y: 15.3 };
-  const armDegrees = 35;
+  const elbow = { x: 58, y: 15.3 };
   const distalArm = unite([
     createTube({
       path: [
-        { ...elbow, radius: 1.8 },
+        { x: elbow.x - 8, y: elbow.y, radius: 1.75 },
         { x: 122, y: elbow.y, radius: 1.45 },
       ],
     }),
@@ -105,7 +105,7 @@ function createCerebellar(): InstrumentModel {
       { x: 30, y: elbow.y, width: 3.9, thickness: 3.9 },
       { ...elbow, width: 3.5, thickness: 3.5 },
     ],
-    createWorkingEnd: () => rotate(distalArm, 'y', armDegrees, elbow),
+    createWorkingEnd: () => bend(distalArm, { startX: elbow.x, length: 22, degrees: -35 }),
   });
   return {
     shape,

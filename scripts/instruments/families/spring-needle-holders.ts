@@ -148,9 +148,9 @@ function createMathieu(): InstrumentModel {
     openingDegrees,
     wideDetail: {
       shape: hinge.open(openingDegrees),
-      target: { x: -100 },
-      width: 124,
-      view: 'overview',
+      target: { x: -112 },
+      width: 88,
+      view: { tilt: 50, yaw: 14 },
     },
   });
 }

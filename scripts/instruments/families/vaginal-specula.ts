@@ -1,5 +1,5 @@
 import {
-  createCylinder,
+  createEllipsoid,
   createRibbon,
   createSphere,
   createTube,
@@ -8,7 +8,6 @@ import {
   mirrorPair,
   rotate,
   scale,
-  subtract,
   translate,
   trim,
   unite,
@@ -104,28 +103,28 @@ function createGraves(): InstrumentModel {
 
 /** One trough-shaped blade and a channelled handle that carries a ball weight. */
 function createAuvard(): InstrumentModel {
-  const weight = { radius: 32, center: { x: 62, z: -20 } };
+  const weight = { size: { x: 72, y: 60, z: 60 }, center: { x: 66, z: -14 } };
   const trough = createRibbon({
     widthAxis: 'y',
-    startRadius: 8,
+    startRadius: 10,
     endRadius: 20,
     path: [
       { x: 0, width: 22, thickness: 3, camber: 7 },
-      { x: 90, width: 24 },
-      { x: 160, width: 30, camber: 9 },
-      { x: 205, width: 42, thickness: 2.4, camber: 11 },
-      { x: 226, z: -8, width: 42 },
-      { x: 218, z: -45, width: 42, camber: 10 },
-      { x: 206, z: -86, width: 45, camber: 6 },
+      { x: 90, width: 22 },
+      { x: 150, width: 26, camber: 8 },
+      { x: 196, width: 40, thickness: 2.4, camber: 10 },
+      { x: 224, z: -6, width: 42 },
+      { x: 219, z: -42, width: 42, camber: 9 },
+      { x: 210, z: -84, width: 45, camber: 6 },
     ],
   });
-  const channel = createCylinder({ from: { x: 0, z: 16 }, to: { x: 120, z: 16 }, radius: 15.5 });
-  const ball = subtract(createSphere(weight), channel, 2);
+  // The cut follows the parabolic camber of the trough, which continues through the weight.
+  const ball = trim(createEllipsoid(weight), (_x, y, z) => (z - 0.058 * y * y) * 0.45, 1.5);
   return {
-    shape: unite([trough, ball], 1),
-    view: { tilt: 48, yaw: 16 },
-    wideDetail: { target: { x: 195, z: -30 }, width: 290, view: { tilt: 72, yaw: -52 } },
-    closeDetail: { target: weight.center, width: 125, view: 'tip' },
+    shape: unite([trough, ball], 2),
+    view: { tilt: 56, yaw: 26 },
+    wideDetail: { target: { x: 160, z: -32 }, width: 340, view: { tilt: 74, yaw: -48 } },
+    closeDetail: { target: weight.center, width: 135, view: { tilt: 42, yaw: 40 } },
   };
 }
 

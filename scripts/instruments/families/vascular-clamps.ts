@@ -41,7 +41,7 @@ function createSatinsky(): InstrumentModel {
   const model = createJawModel(clamp, {
     openingDegrees: 6,
     wideDetail: { width: 80 },
-    closeDetail: { width: 26, view: { tilt: 66, yaw: -30 } },
+    closeDetail: { shape: clamp.half, width: 26, view: 'side' },
   });
   return { ...model, view: 'oblique' };
 }
@@ -52,7 +52,7 @@ function createDeBakeyAortic(): InstrumentModel {
   const model = createJawModel(clamp, {
     openingDegrees: 6,
     wideDetail: { width: 98 },
-    closeDetail: { width: 26, view: { tilt: 66, yaw: -30 } },
+    closeDetail: { shape: clamp.half, target: { x: 88, z: 25 }, width: 28, view: 'side' },
   });
   return { ...model, view: 'oblique' };
 }
@@ -124,7 +124,7 @@ function createBulldog(): InstrumentModel {
   const half = createHalf(false);
   return {
     shape: unite([half, rotate(createHalf(true), 'x', 180)]),
-    wideDetail: { target: { x: 28 }, width: 62, view: { tilt: 40, yaw: 0 } },
+    wideDetail: { target: { x: length / 2 }, width: 88, view: { tilt: 48, yaw: -16 } },
     closeDetail: { shape: half, target: 'tip', width: 22, view: 'side' },
   };
 }

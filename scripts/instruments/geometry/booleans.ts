@@ -62,13 +62,6 @@ export function subtract(shape: Shape, cutter: Shape, blend = DEFAULT_EDGE_BLEND
   });
 }
 
-/** Keeps the part of `shape` that is inside `mask`. */
-export function intersect(shape: Shape, mask: Shape, blend = DEFAULT_EDGE_BLEND): Shape {
-  return modifyDistance(shape, (distance, x, y, z) =>
-    smoothMax(distance, mask.measureDistance(x, y, z), blend),
-  );
-}
-
 /** Keeps the part of `shape` where `measureCut` is negative: `(x, y, z) => z` keeps z < 0. */
 export function trim(shape: Shape, measureCut: Field<number>, blend = DEFAULT_EDGE_BLEND): Shape {
   return modifyDistance(shape, (distance, x, y, z) =>

@@ -3,7 +3,7 @@ import { clamp, intersectSlabs } from './math';
 import { UNBOUNDED_SLAB } from './primitives';
 import { computeBounds, createShape, type Shape } from './shape';
 
-export interface OutlinePoint {
+interface OutlinePoint {
   x: number;
   y: number;
   /** Fillet at this vertex; it uses at most half of each edge, so a large value gives a curve. */
@@ -82,7 +82,7 @@ export function createPlate({
   );
 }
 
-export interface ProfilePoint {
+interface ProfilePoint {
   x: number;
   radius: number;
   cornerRadius?: number;

@@ -9,7 +9,7 @@ const CHORD_MIN_COSINE = 0.9;
 const MAX_NEWTON_STEPS = 4;
 
 /** The nearest point of a path, and the query point's offset from it. */
-export interface PathProjection {
+interface PathProjection {
   index: number;
   fraction: number;
   /** Arc length from the start; below 0 or above the path's length beyond its ends. */
@@ -19,7 +19,7 @@ export interface PathProjection {
   offsetZ: number;
 }
 
-export interface Path {
+interface Path {
   length: number;
   /** Equally spaced by arc length. */
   samples: CurvePoint[];

@@ -52,7 +52,7 @@ export interface RibbonPoint extends Point {
 }
 
 /** A query point in the coordinates of a ribbon. */
-export interface RibbonCoordinates {
+interface RibbonCoordinates {
   fromStart: number;
   fromEnd: number;
   /** Offset along the width. */
@@ -63,7 +63,7 @@ export interface RibbonCoordinates {
   halfThickness: number;
 }
 
-export interface RibbonOptions {
+interface RibbonOptions {
   path: readonly RibbonPoint[];
   /** Direction of the width at the first point; it follows the path without twisting. */
   widthAxis: Axis;

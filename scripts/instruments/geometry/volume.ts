@@ -2,7 +2,7 @@ import { clamp } from './math';
 import type { Shape } from './shape';
 import type { Vector } from './vector';
 
-export interface VolumeSample {
+interface VolumeSample {
   /** Cubic millimeters. */
   volume: number;
   /** Centers of the cells that the surface crosses. */

@@ -9,7 +9,7 @@ import { repeat, type Bend } from '../geometry/transforms';
 import { createHinge, createScrew, type Hinge } from './hinge';
 import { createFingerRing, createRatchet, RING_CENTER_INSET } from './ring-handle';
 
-export interface RingClampOptions {
+interface RingClampOptions {
   /** Overall length before bending. */
   length: number;
   /** From the pivot at x = 0 to the tip. */
@@ -64,7 +64,7 @@ function assembleClamp(
   return createHinge({ createHalf, bends, fixedParts: joint === 'screw' ? [screw] : [] });
 }
 
-export interface SerratedClampOptions extends RingClampOptions {
+interface SerratedClampOptions extends RingClampOptions {
   pattern: SurfacePattern;
   /** Part of the jaw face, measured from the tip, that carries the pattern. */
   patternFraction?: number;
@@ -125,7 +125,7 @@ export function getJawRoot(gauge = 1): RibbonPoint {
   return { x: 10, y: 1.9 * gauge, width: 4 * gauge, thickness: 3.2 * gauge };
 }
 
-export interface CustomJawClampOptions extends RingClampOptions {
+interface CustomJawClampOptions extends RingClampOptions {
   /** Any shape at y > 0 that starts at `getJawRoot(gauge)` and ends at x = `jawLength`. */
   createJaw: (isMating: boolean) => Shape;
 }

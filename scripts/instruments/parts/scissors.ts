@@ -14,7 +14,7 @@ import {
 } from './hinge';
 import { createFingerRing, RING_CENTER_INSET } from './ring-handle';
 
-export interface ScissorsOptions {
+interface ScissorsOptions {
   length: number;
   /** From the screw at x = 0 to the tip. */
   bladeLength: number;
