@@ -52,6 +52,30 @@ test('a dragged instrument keeps its new position after saving and reloading', a
   await expect(getHandle(page, 3)).toHaveAccessibleName(/Kelly forceps/);
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a drag on a handle moves the row and does not scroll the list', async ({ page }) => {
+    await openTray(page, { items: createItems(30) });
+    await page.waitForTimeout(SHIFT_DELAY_MS);
+    const start = await getHandleCenter(page, 4);
+    const end = await getHandleCenter(page, 2);
+    const client = await page.context().newCDPSession(page);
+
+    await client.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+    for (let y = start.y; y >= end.y; y -= 5) {
+      const touchPoints = [{ x: start.x, y }];
+      await client.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+    }
+    await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect(getHandle(page, 2)).toHaveAccessibleName(
+      `Reorder ${INSTRUMENTS[3]?.name}, position 2 of 30`,
+    );
+    await expect(page.getByText('Count sheet')).toBeInViewport();
+  });
+});
+
 test('dragging the folds into order passes the check', async ({ page }) => {
   await openTray(page, { foldOrder: ['far', 'left', 'near', 'right'] });
   await press(page, 'Wrap this tray');

@@ -9,6 +9,8 @@ test('tray from a template', async ({ page }) => {
   await captureScreen(page, 'trays-list');
   await press(page, /^Basic laparotomy/);
   await captureScreen(page, 'trays-assemble');
+  await scrollBy(page, 340);
+  await captureScreen(page, 'trays-count-sheet');
   await press(page, /^Crile forceps/);
   await captureScreen(page, 'trays-line-options');
   await press(page, 'Remove from tray');
@@ -20,7 +22,7 @@ test('tray from a template', async ({ page }) => {
   await press(page, 'Wrap this tray');
   await captureScreen(page, 'trays-wrap-square');
   await press(page, 'Envelope fold', 'radio');
-  await scrollBy(page, 200);
+  await page.getByRole('button', { name: /^Reorder .*position 1/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'trays-wrap-envelope');
   await press(page, 'Place indicators');
   await captureScreen(page, 'trays-indicators');
@@ -29,7 +31,7 @@ test('tray from a template', async ({ page }) => {
   await captureScreen(page, 'trays-indicators-placed');
   await press(page, 'Check');
   await captureScreen(page, 'trays-failed');
-  await page.getByRole('button', { name: 'Reorder the folds' }).scrollIntoViewIfNeeded();
+  await page.getByRole('img', { name: /^Fold 3/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'trays-failed-folds');
   await scrollBy(page, 20_000);
   await captureScreen(page, 'trays-advice');
@@ -49,7 +51,7 @@ test('saved and blank trays', async ({ page }) => {
   await captureScreen(page, 'trays-overweight');
   await press(page, 'Back');
   await press(page, /^Clinic set/);
-  await press(page, '3 Check', 'radio');
+  await press(page, /Check$/, 'radio');
   await captureScreen(page, 'trays-indicators-square');
   await press(page, 'Check');
   await captureScreen(page, 'trays-passed');

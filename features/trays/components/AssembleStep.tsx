@@ -84,7 +84,7 @@ export function AssembleStep({ draft, dispatch, children }: PropsWithChildren<St
             onPress={openPicker}
           />
         </Row>
-        {draft.items.length > 0 && <Caption>Drag to reorder. Tap a name to remove it.</Caption>}
+        {draft.items.length > 0 && <Caption>Drag to reorder. Tap a name for more options.</Caption>}
       </View>
     </>
   );

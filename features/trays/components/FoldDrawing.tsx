@@ -8,6 +8,9 @@ import { foldWrap, getExtent, SIDE_NORMALS } from '../utils/foldGeometry';
 import { TrayShape } from './TrayShape';
 import { formatPoints, WrapFlaps, WrapLayer } from './WrapShape';
 
+/** The tray is drawn again over the flaps, so that it shows faintly through them. */
+const COVERED_TRAY_OPACITY = 0.3;
+
 const SIDE_ROTATION_DEGREES: Record<FoldSide, number> = { right: 0, near: 90, left: 180, far: 270 };
 
 /** Drawn for the right side, from outside the crease onto the flap, then rotated. */
@@ -56,6 +59,9 @@ export function FoldDrawing({ method, sides, size }: FoldDrawingProps) {
         <WrapLayer polygon={outline} strokeWidth={1} />
         <TrayShape strokeWidth={0.8} />
         <WrapFlaps flaps={flaps} strokeWidth={1} />
+        <G opacity={COVERED_TRAY_OPACITY}>
+          <TrayShape strokeWidth={0.8} />
+        </G>
         {lastSide && <FoldArrow side={lastSide} />}
       </Svg>
     </View>

@@ -31,7 +31,7 @@ const INTERNAL_CHOICES: Record<InternalPosition, IndicatorChoice> = {
 };
 
 const EXTERNAL_CHOICES: Record<ExternalPosition, IndicatorChoice> = {
-  edge: { label: 'Along the edge of the pack', x: -19, y: 0, length: 24, rotationDegrees: 90 },
+  edge: { label: 'Along the edge of the pack', x: -8, y: -12, length: 27, rotationDegrees: 0 },
   closure: { label: 'Across the closing fold', x: 0, y: 3, length: 46, rotationDegrees: 0 },
   corner: { label: 'On a corner of the pack', x: 17, y: -11, length: 15, rotationDegrees: 45 },
 };
@@ -68,7 +68,7 @@ export function IndicatorStep({ draft, dispatch }: StepProps) {
     <>
       <PositionPicker
         title="Internal indicator"
-        prompt="Tap where the strip goes before the tray is wrapped."
+        prompt="Tap where the strip goes in the open tray."
         positions={INTERNAL_POSITIONS}
         choices={INTERNAL_CHOICES}
         value={internalPosition}
@@ -81,7 +81,7 @@ export function IndicatorStep({ draft, dispatch }: StepProps) {
       </PositionPicker>
       <PositionPicker
         title="External indicator"
-        prompt="Tap where the tape goes on the wrapped pack."
+        prompt="Tap where the tape goes on the pack."
         positions={EXTERNAL_POSITIONS}
         choices={EXTERNAL_CHOICES}
         value={externalPosition}

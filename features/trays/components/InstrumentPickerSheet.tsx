@@ -30,6 +30,10 @@ import { formatTraySummary, formatWeight } from '../utils/trayWeight';
 
 const THUMBNAIL_WIDTH = 72;
 
+const SORTED_INSTRUMENTS = [...INSTRUMENTS].sort((a, b) =>
+  a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1,
+);
+
 interface PickerRowProps {
   instrument: Instrument;
   qty: number;
@@ -78,7 +82,7 @@ interface InstrumentPickerSheetProps {
 export function InstrumentPickerSheet({ draft, onAdd, onClose }: InstrumentPickerSheetProps) {
   const units = useSetting('units');
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchInstruments(INSTRUMENTS, query), [query]);
+  const matches = useMemo(() => searchInstruments(SORTED_INSTRUMENTS, query), [query]);
   const footer = (
     <>
       <Caption align="center" maxScale={1.3}>

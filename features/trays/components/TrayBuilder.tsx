@@ -29,6 +29,13 @@ const STEP_CHOICES: Choice<BuilderStep>[] = [
   { value: 'indicators', label: '3 Check' },
 ];
 
+/** Short enough to share one row at 200% text size. */
+const SHORT_STEP_CHOICES: Choice<BuilderStep>[] = [
+  { value: 'assemble', label: 'Build' },
+  { value: 'wrap', label: 'Wrap' },
+  { value: 'indicators', label: 'Check' },
+];
+
 const NEXT_VIEWS: Record<BuilderStep, Choice<BuilderView>> = {
   assemble: { value: 'wrap', label: 'Wrap this tray' },
   wrap: { value: 'indicators', label: 'Place indicators' },
@@ -47,7 +54,7 @@ export function TrayBuilder(source: TraySource) {
     <>
       <SegmentedControl
         label="Step"
-        choices={STEP_CHOICES}
+        choices={isLargeText ? SHORT_STEP_CHOICES : STEP_CHOICES}
         value={view === 'result' ? 'indicators' : view}
         onChange={setView}
       />

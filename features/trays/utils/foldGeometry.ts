@@ -50,7 +50,7 @@ const SHEETS: Record<WrapMethod, Polygon> = {
   ],
 };
 
-const CUFF_DEPTHS: Record<WrapMethod, number> = { envelope: 11, square: 7 };
+const CUFF_DEPTHS: Record<WrapMethod, number> = { envelope: 11, square: 5 };
 
 function getSignedDistance({ x, y }: Point, { normal, distance }: Line): number {
   return x * normal.x + y * normal.y - distance;
