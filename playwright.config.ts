@@ -14,7 +14,6 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 15_000,
-    timezoneId: 'America/Chicago',
     launchOptions: { executablePath: findChromium() },
   },
   webServer: { command: 'tsx scripts/serve-preview.ts', port: PORT },

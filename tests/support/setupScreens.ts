@@ -1,4 +1,7 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { Dimensions } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
 
 // expo-router's testing library swaps in Reanimated's mock, under which the bottom sheet throws.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
@@ -26,3 +29,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
+
+setUpTests();
