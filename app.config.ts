@@ -5,8 +5,17 @@ const LIGHT_BACKGROUND = '#FAF7F2';
 const DARK_BACKGROUND = '#0B0D10';
 const BRAND_COLOR = '#7A1F2B';
 
-/** `assetDirectory` is relative to the Expo project that uses the configuration. */
-export function createConfig(assetDirectory: string): ExpoConfig {
+/** The APIs that React Native, AsyncStorage and the Expo modules declare in their own manifests. */
+const REQUIRED_REASON_CODES = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+};
+
+/** `rootDirectory` is the repository root, relative to the Expo project that is configured. */
+export function createConfig(rootDirectory: string): ExpoConfig {
+  const assetDirectory = `${rootDirectory}/assets`;
   return {
     name: 'Traywise',
     slug: 'traywise',
@@ -21,10 +30,29 @@ export function createConfig(assetDirectory: string): ExpoConfig {
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyTrackingDomains: [],
+        NSPrivacyCollectedDataTypes: [],
+        NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_REASON_CODES).map(
+          ([category, reasonCodes]) => ({
+            NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+            NSPrivacyAccessedAPITypeReasons: reasonCodes,
+          }),
+        ),
+      },
     },
     android: {
       package: APPLICATION_ID,
       allowBackup: false,
+      permissions: ['com.android.vending.BILLING', 'ACCESS_NETWORK_STATE', 'VIBRATE'],
+      blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/adaptive-icon.png`,
@@ -42,9 +70,9 @@ export function createConfig(assetDirectory: string): ExpoConfig {
           dark: { backgroundColor: DARK_BACKGROUND },
         },
       ],
-      `${assetDirectory}/../plugins/withSingleTopLaunchMode`,
+      `${rootDirectory}/plugins/withSingleTopLaunchMode`,
     ],
   };
 }
 
-export default createConfig('./assets');
+export default createConfig('.');

@@ -2,7 +2,7 @@ require('tsx/cjs');
 const { createConfig } = require('../app.config.ts');
 
 module.exports = {
-  ...createConfig('../assets'),
+  ...createConfig('..'),
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
 };
