@@ -1,15 +1,12 @@
 import { View } from 'react-native';
-import Svg, { G, Path, Polygon } from 'react-native-svg';
+import Svg, { G, Path, Polygon, Rect } from 'react-native-svg';
 
 import type { FoldSide, WrapMethod } from '@/content/trays';
 import { useTheme } from '@/shared/theme';
 
 import { foldWrap, getExtent, SIDE_NORMALS } from '../utils/foldGeometry';
-import { TrayShape } from './TrayShape';
+import { TRAY_RECT, TrayShape } from './TrayShape';
 import { formatPoints, WrapFlaps, WrapLayer } from './WrapShape';
-
-/** The tray is drawn again over the flaps, so that it shows faintly through them. */
-const COVERED_TRAY_OPACITY = 0.3;
 
 const SIDE_ROTATION_DEGREES: Record<FoldSide, number> = { right: 0, near: 90, left: 180, far: 270 };
 
@@ -38,7 +35,7 @@ interface FoldDrawingProps {
   size: number;
 }
 
-/** Hidden from screen readers: the caller describes the fold in text. */
+/** Dots outline the covered tray. Hidden from screen readers: the caller describes the fold. */
 export function FoldDrawing({ method, sides, size }: FoldDrawingProps) {
   const { colors } = useTheme();
   const { previousOutline, outline, flaps } = foldWrap(method, sides);
@@ -59,9 +56,14 @@ export function FoldDrawing({ method, sides, size }: FoldDrawingProps) {
         <WrapLayer polygon={outline} strokeWidth={1} />
         <TrayShape strokeWidth={0.8} />
         <WrapFlaps flaps={flaps} strokeWidth={1} />
-        <G opacity={COVERED_TRAY_OPACITY}>
-          <TrayShape strokeWidth={0.8} />
-        </G>
+        <Rect
+          {...TRAY_RECT}
+          fill="none"
+          stroke={colors.onSurfaceVariant}
+          strokeWidth={0.9}
+          strokeDasharray={[0.1, 2]}
+          strokeLinecap="round"
+        />
         {lastSide && <FoldArrow side={lastSide} />}
       </Svg>
     </View>

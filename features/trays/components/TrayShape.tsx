@@ -2,15 +2,17 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/shared/theme';
 
+export const TRAY_RECT = { x: -20, y: -14, width: 40, height: 28, rx: 3 };
+
 const RINGED_INSTRUMENT_OFFSETS = [-12.5, -4.2, 4.2, 12.5];
 
-/** An open tray from above, 40 by 28 units without its handles, centered on the origin. */
+/** An open tray from above, centered on the origin. */
 export function TrayShape({ strokeWidth }: { strokeWidth: number }) {
   const { colors } = useTheme();
   return (
     <G fill="none" stroke={colors.onSurfaceVariant} strokeWidth={strokeWidth} strokeLinecap="round">
       <Rect x={-22.4} y={-5} width={44.8} height={10} rx={1.6} />
-      <Rect x={-20} y={-14} width={40} height={28} rx={3} fill={colors.surface} />
+      <Rect {...TRAY_RECT} fill={colors.surface} />
       <Rect
         x={-18.4}
         y={-12.4}
