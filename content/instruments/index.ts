@@ -69,4 +69,7 @@ const INSTRUMENT_FILES = [
   vascularClamps,
 ];
 
-export const INSTRUMENTS = INSTRUMENT_FILES.flat() as readonly Instrument[];
+/** In alphabetical order. */
+export const INSTRUMENTS: readonly Instrument[] = (INSTRUMENT_FILES.flat() as Instrument[]).sort(
+  (first, second) => (first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1),
+);

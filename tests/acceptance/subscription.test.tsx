@@ -149,7 +149,7 @@ describe('the Paywall', () => {
     await press('Subscribe');
 
     expect(screen).toHavePathname('/settings');
-    expect(screen.getByText('Three months plan')).toBeOnTheScreen();
+    expect(screen.getByText('Three-month plan')).toBeOnTheScreen();
   });
 
   it('unlocks after 40 s in the payment sheet, with no error meanwhile', async () => {

@@ -1,6 +1,8 @@
 import { test } from '@playwright/test';
 
+import { QUESTIONS } from '@/content';
 import { createSampleHistory } from '@/dev/sampleHistory';
+import { createSession } from '@/features/sessions/utils/sessionTransitions';
 import { getLocalIsoDate } from '@/shared/utils/calendar';
 
 import { openApp, press, type OpenOptions } from '../support/browser';
@@ -100,11 +102,35 @@ test('mock exam', async ({ page }) => {
   await captureScreen(page, 'results-review');
 });
 
+test('a picture question', async ({ page }) => {
+  const questionIds = QUESTIONS.filter(({ imageRef }) => imageRef).map(({ id }) => id);
+  const request = { kind: 'domain', mode: 'study', title: 'Pictures', questionIds } as const;
+  const activeSession = createSession(request, 'pictures', Date.now());
+  await openApp(page, { url: '/session', collections: { activeSession } });
+  await captureScreen(page, 'question-picture');
+});
+
+test('a short mock exam on a current outline', async ({ page }) => {
+  await openApp(page, { url: '/mock-exam', scenario: 'subscribed' });
+  await press(page, /^CSPDT/, 'radio');
+  await press(page, /^Short form/, 'radio');
+  await press(page, 'Start exam');
+  await answerQuestions(page, 9);
+  await press(page, 'All questions');
+  await press(page, 'Review and submit');
+  await press(page, 'Submit');
+  await captureScreen(page, 'results-outline');
+  await press(page, 'Close');
+  await press(page, 'Progress', 'tab');
+  await scrollBy(page, 8000);
+  await captureScreen(page, 'progress-one-mock');
+});
+
 test('progress', async ({ page }) => {
   await openApp(page, { ...LEARNER, url: '/progress' });
   await captureScreen(page, 'progress');
-  await scrollBy(page, 600);
-  await captureScreen(page, 'progress-middle');
+  await scrollBy(page, 1100);
+  await captureScreen(page, 'progress-charts');
   await scrollBy(page, 4000);
   await captureScreen(page, 'progress-end');
   await press(page, /^Missed questions/);

@@ -15,7 +15,7 @@ export function InstrumentRow({ instrument, ...rowProps }: InstrumentRowProps) {
   const { isLargeText } = useTheme();
   const thumbnail = <InstrumentThumbnail instrument={instrument} />;
   return (
-    <ListRow title={instrument.name} leading={!isLargeText && thumbnail} {...rowProps}>
+    <ListRow title={instrument.name} leading={thumbnail} {...rowProps}>
       {isLargeText && thumbnail}
     </ListRow>
   );

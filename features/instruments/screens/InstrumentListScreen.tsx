@@ -41,10 +41,7 @@ function InstrumentList() {
   const units = useSetting('units');
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<InstrumentCategory | null>(null);
-  const sortedInstruments = listInstruments(category).sort((first, second) =>
-    first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1,
-  );
-  const instruments = searchInstruments(sortedInstruments, query);
+  const instruments = searchInstruments(listInstruments(category), query);
   useAnnouncement(query ? formatCount(instruments.length, 'instrument') : null);
 
   const filters = (

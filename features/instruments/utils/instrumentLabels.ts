@@ -26,9 +26,9 @@ export const CATEGORY_NAMES: Record<InstrumentCategory, string> = {
 
 /** US lengths round to a quarter of an inch, as catalogs list them. */
 export function formatLength(lengthMm: number, units: Units): string {
-  if (units === 'metric') return `${lengthMm / 10} cm`;
+  if (units === 'metric') return `${lengthMm / 10}\u00a0cm`;
   const quarterCount = Math.round((lengthMm / MM_PER_INCH) * 4);
-  return `${Math.floor(quarterCount / 4)}${QUARTER_FRACTIONS[quarterCount % 4]} in`;
+  return `${Math.floor(quarterCount / 4)}${QUARTER_FRACTIONS[quarterCount % 4]}\u00a0in`;
 }
 
 export function formatEstimatedWeight(weightGrams: number, units: Units): string {

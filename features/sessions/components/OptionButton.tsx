@@ -53,7 +53,7 @@ export function OptionButton(props: OptionButtonProps) {
           </AppText>
         )}
       </Column>
-      <Column grow gap="xs" style={styles.text}>
+      <Column gap="xs" style={styles.text}>
         <AppText>{text}</AppText>
         {rationale ? <Caption>{rationale}</Caption> : null}
       </Column>
@@ -61,10 +61,10 @@ export function OptionButton(props: OptionButtonProps) {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isLargeText }) => ({
   option: {
-    flexDirection: 'row',
-    gap: spacing.md,
+    flexDirection: isLargeText ? 'column' : 'row',
+    columnGap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -72,5 +72,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   marker: { width: 32, height: 32, borderRadius: 16, backgroundColor: colors.selectionContainer },
-  text: { paddingVertical: 5 },
+  text: { flex: isLargeText ? undefined : 1, paddingVertical: 5 },
 }));

@@ -2,7 +2,15 @@ import Gauge from 'lucide-react-native/icons/gauge';
 
 import { getOutline } from '@/content';
 import { ScoreBar, type Answer, type Session } from '@/features/history';
-import { AppText, Caption, Card, Column, Heading, ListCard, Row } from '@/shared/components/ui';
+import {
+  AdaptiveRow,
+  AppText,
+  Caption,
+  Card,
+  Column,
+  Heading,
+  ListCard,
+} from '@/shared/components/ui';
 
 import { getPaceSec, getSectionScores } from '../utils/results';
 import { SECONDS_PER_MOCK_QUESTION } from '../utils/sessionRequests';
@@ -26,14 +34,12 @@ export function SectionScoresCard({ session, answers }: BreakdownProps) {
           accessible
           aria-label={`${name}: ${score.correctCount} of ${score.questionCount} correct`}
         >
-          <Row>
-            <Column grow>
-              <AppText>{name}</AppText>
-            </Column>
-            <Caption>
+          <AdaptiveRow justify="space-between">
+            <AppText>{name}</AppText>
+            <Caption style={{ flexShrink: 0 }}>
               {score.correctCount}/{score.questionCount}
             </Caption>
-          </Row>
+          </AdaptiveRow>
           <ScoreBar score={score} showsTarget />
         </Column>
       ))}

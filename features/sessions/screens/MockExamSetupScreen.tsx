@@ -20,7 +20,6 @@ import {
   Column,
   Notice,
   RadioCardGroup,
-  Row,
   Screen,
   Section,
 } from '@/shared/components/ui';
@@ -78,12 +77,12 @@ function SectionCounts({ outlineId, questionCount }: MockExamForm) {
   return (
     <Card>
       {outline.sections.map(({ name }, index) => (
-        <Row key={name} accessible gap="lg" align="flex-start">
-          <Column grow>
-            <AppText>{name}</AppText>
-          </Column>
-          <AppText weight="semibold">{counts[index]}</AppText>
-        </Row>
+        <AdaptiveRow key={name} accessible align="flex-start" justify="space-between">
+          <AppText>{name}</AppText>
+          <AppText weight="semibold" style={{ flexShrink: 0 }}>
+            {counts[index]}
+          </AppText>
+        </AdaptiveRow>
       ))}
     </Card>
   );

@@ -6,9 +6,9 @@ import { formatCount } from '@/shared/utils/formatCount';
 
 const BENEFITS = [
   `All ${formatCount(QUESTIONS.length, 'question')}, explained`,
-  'Unlimited mock exams, both outlines',
+  'Unlimited full and short mock exams',
   'A daily plan and readiness range',
-  `All ${formatCount(CARDS.length, 'regulation card')}`,
+  `All ${formatCount(CARDS.length, 'card')} and their flashcards`,
   `${formatCount(INSTRUMENTS.length, 'instrument')} and the picture quiz`,
   'Both calculators and the Tray Builder',
 ];

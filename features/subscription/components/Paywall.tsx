@@ -32,10 +32,19 @@ export function Paywall({ onClose }: { onClose?: () => void }) {
   const selectedPlan = plans.find(({ period }) => period === selectedPeriod) ?? plans[0];
   const hasFailed = plansState.status === 'failed';
 
-  const footer = (
+  const { isLargeText } = useTheme();
+  const notices = (
     <>
       <StoreProblemNotice problem={hasFailed ? 'unavailable' : problem} />
       <PurchaseStatusNotice />
+    </>
+  );
+  // Large notices would fill the footer, so they lead the content, which scrolls back to them.
+  const scrollKey = isLargeText ? `${problem}:${canPurchase}` : undefined;
+
+  const footer = (
+    <>
+      {!isLargeText && notices}
       {hasFailed && <Button label="Try again" onPress={reloadPlans} />}
       {selectedPlan && canPurchase && (
         <>
@@ -59,7 +68,14 @@ export function Paywall({ onClose }: { onClose?: () => void }) {
   );
 
   return (
-    <Screen title="Full access" backIcon="close" onBack={onClose} footer={footer}>
+    <Screen
+      title="Full access"
+      backIcon="close"
+      onBack={onClose}
+      footer={footer}
+      scrollKey={scrollKey}
+    >
+      {isLargeText && notices}
       <BenefitsCard />
       {plansState.status === 'loading' && <PlansPlaceholder />}
       {selectedPlan && (

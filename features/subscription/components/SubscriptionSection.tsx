@@ -57,7 +57,7 @@ export function SubscriptionSection() {
           onPress={() => void Linking.openURL(manageSubscriptionsUrl)}
         />
       </RowGroup>
-      <StoreProblemNotice problem={problem} />
+      <StoreProblemNotice problem={hasFullAccess && problem === 'noPurchases' ? null : problem} />
       <PurchaseStatusNotice />
     </Section>
   );

@@ -2,7 +2,7 @@ import type { Plan } from '../types';
 
 export const PLAN_LABELS: Record<Plan['period'], { name: string; interval: string }> = {
   monthly: { name: 'Monthly', interval: 'every month' },
-  quarterly: { name: 'Three months', interval: 'every 3 months' },
+  quarterly: { name: 'Three-month', interval: 'every 3 months' },
   yearly: { name: 'Yearly', interval: 'every year' },
 };
 

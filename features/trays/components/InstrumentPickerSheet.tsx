@@ -22,17 +22,12 @@ import {
   SearchField,
   Sheet,
 } from '@/shared/components/ui';
-import { useTheme } from '@/shared/theme';
 
 import { QUANTITY_RANGE, type TrayDraft } from '../types';
 import { getQuantity } from '../utils/trayDraft';
 import { formatTraySummary, formatWeight } from '../utils/trayWeight';
 
 const THUMBNAIL_WIDTH = 72;
-
-const SORTED_INSTRUMENTS = [...INSTRUMENTS].sort((a, b) =>
-  a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1,
-);
 
 interface PickerRowProps {
   instrument: Instrument;
@@ -42,7 +37,6 @@ interface PickerRowProps {
 
 function PickerRow({ instrument, qty, onAdd }: PickerRowProps) {
   const units = useSetting('units');
-  const { isLargeText } = useTheme();
   const { id, name, weightGrams } = instrument;
 
   function addInstrument() {
@@ -56,9 +50,7 @@ function PickerRow({ instrument, qty, onAdd }: PickerRowProps) {
       title={name}
       subtitle={`${formatInstrumentSize(instrument, units)} · ${formatWeight(weightGrams, units)}`}
       accessibilityLabel={qty > 0 ? `Add ${name}, ${qty} in the tray` : `Add ${name}`}
-      leading={
-        !isLargeText && <InstrumentThumbnail instrument={instrument} width={THUMBNAIL_WIDTH} />
-      }
+      leading={<InstrumentThumbnail instrument={instrument} width={THUMBNAIL_WIDTH} />}
       trailing={
         <View>
           {qty > 0 ? (
@@ -82,7 +74,7 @@ interface InstrumentPickerSheetProps {
 export function InstrumentPickerSheet({ draft, onAdd, onClose }: InstrumentPickerSheetProps) {
   const units = useSetting('units');
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchInstruments(SORTED_INSTRUMENTS, query), [query]);
+  const matches = useMemo(() => searchInstruments(INSTRUMENTS, query), [query]);
   const footer = (
     <>
       <Caption align="center" maxScale={1.3}>

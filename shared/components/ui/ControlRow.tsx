@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { sizes, spacing, useTheme } from '@/shared/theme';
+import { createStyleHook, radii, sizes, spacing } from '@/shared/theme';
 
 import { AppPressable } from './AppPressable';
 import { AppText, Caption } from './AppText';
@@ -13,6 +13,7 @@ interface LabelProps {
 }
 
 function ControlLabel({ title, description }: LabelProps) {
+  const styles = useStyles();
   return (
     <Column style={styles.label}>
       <AppText variant="subtitle">{title}</AppText>
@@ -38,7 +39,7 @@ interface SwitchRowProps extends LabelProps {
 
 /** The whole row is the touch target and the accessibility element. */
 export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <AppPressable
       isRepeatable
@@ -50,24 +51,41 @@ export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps) {
       style={styles.switchRow}
     >
       <ControlLabel {...labelProps} />
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={value}
-          thumbColor={colors.surface}
-          trackColor={{ false: colors.onSurfaceVariant, true: colors.primary }}
-        />
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <View style={[styles.thumb, value && styles.checkedThumb]} />
       </View>
     </AppPressable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors, isLargeText }) => ({
   label: { flexGrow: 1, flexShrink: 1 },
   switchRow: {
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'stretch' : 'center',
     gap: spacing.md,
   },
-  switch: { pointerEvents: 'none' },
-});
+  track: {
+    width: 52,
+    height: 32,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.capsule,
+    borderWidth: 1,
+    borderColor: colors.onSurfaceVariant,
+    backgroundColor: colors.surfaceVariant,
+  },
+  checkedTrack: {
+    alignItems: 'flex-end',
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.onSurfaceVariant,
+  },
+  checkedThumb: { backgroundColor: colors.onPrimary },
+}));

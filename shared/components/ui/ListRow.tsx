@@ -29,31 +29,34 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-/** A row for a `RowGroup`. Large text hides the icon tile to leave the width to the text. */
+/** A row for a `RowGroup`. Large text gets the full width: no leading item, and the rest below. */
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, tone, leading, trailing, children, isLocked, onPress } = props;
   const { isLargeText } = useTheme();
   const content = (
     <>
-      {leading}
-      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
-      <Column grow>
+      {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
+      <Column grow={!isLargeText}>
         <AppText variant="subtitle">{title}</AppText>
         {subtitle ? <Caption>{subtitle}</Caption> : null}
         {children && <View style={styles.detail}>{children}</View>}
       </Column>
-      {trailing ??
-        (onPress && <Icon icon={isLocked ? Lock : ChevronRight} color="onSurfaceVariant" />)}
+      {trailing}
+      {!trailing && isLocked && <Icon icon={Lock} color="onSurfaceVariant" />}
+      {!trailing && !isLocked && onPress && !isLargeText && (
+        <Icon icon={ChevronRight} color="onSurfaceVariant" />
+      )}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const rowStyle = [styles.row, !isLargeText && styles.horizontal];
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
 
   const defaultLabel = [title, subtitle, isLocked && 'locked'].filter(Boolean).join(', ');
   return (
     <AppPressable
       aria-label={props.accessibilityLabel ?? defaultLabel}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </AppPressable>
@@ -72,10 +75,9 @@ export function ListCard(props: ListRowProps) {
 const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
   },
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
   detail: { marginTop: spacing.sm },
 });

@@ -35,14 +35,14 @@ export function Notice({
   isAnnounced = tone === 'error',
   children,
 }: NoticeProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <Row
       align="flex-start"
       style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
     >
-      <Icon icon={TONE_ICONS[tone]} color={tone} />
+      {!isLargeText && <Icon icon={TONE_ICONS[tone]} color={tone} />}
       <Column grow gap="xs">
         {title ? (
           <AppText weight="semibold" color={tone}>

@@ -54,7 +54,7 @@ export function RadioCardGroup<Value>({
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
               size={22}
             />
-            <Column grow gap="xs">
+            <Column gap="xs" style={styles.text}>
               <Column>
                 <AppText variant="subtitle">{choice.label}</AppText>
                 <Caption>{choice.description}</Caption>
@@ -68,7 +68,8 @@ export function RadioCardGroup<Value>({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center' },
+const useStyles = createStyleHook(({ colors, isLargeText }) => ({
+  card: isLargeText ? {} : { flexDirection: 'row', alignItems: 'center' },
+  text: { flexGrow: 1, flexShrink: 1 },
   selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

@@ -19,6 +19,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
+/** An input does not wrap, so its placeholder must fit one line at 320 points. */
+const MAX_INPUT_SCALE = 1.4;
+
 interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   leading?: ReactNode;
@@ -37,7 +40,7 @@ function InputBox({ leading, trailing, hasError, onBlur, ...inputProps }: InputB
         allowFontScaling={false}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.onSurfaceVariant}
-        cursorColor={colors.primary}
+        cursorColor={colors.selection}
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
@@ -116,7 +119,7 @@ const useStyles = createStyleHook(({ colors, fontScale }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  focusedBox: { borderColor: colors.primary },
+  focusedBox: { borderColor: colors.selection },
   invalidBox: { borderColor: colors.error },
   input: {
     flex: 1,
@@ -128,7 +131,7 @@ const useStyles = createStyleHook(({ colors, fontScale }) => ({
     outlineStyle: 'solid',
     color: colors.onSurface,
     fontFamily: fontFamilies.regular,
-    fontSize: typography.subtitle.fontSize * fontScale,
+    fontSize: typography.subtitle.fontSize * Math.min(fontScale, MAX_INPUT_SCALE),
   },
   multilineInput: { minHeight: 112, textAlignVertical: 'top' },
   suffix: { marginRight: spacing.md, flexShrink: 0 },

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastProvider, { Toast } from 'toastify-react-native';
 
-import { createStyleHook, radii, shadows, spacing } from '@/shared/theme';
+import { createStyleHook, radii, shadows, sizes, spacing } from '@/shared/theme';
 
 import { Notice } from './Notice';
 
@@ -33,7 +33,7 @@ export function ToastHost() {
       config={TOAST_RENDERERS}
       useModal={false}
       showProgressBar={false}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + sizes.touchTarget + spacing.lg}
     />
   );
 }
