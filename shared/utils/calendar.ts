@@ -22,7 +22,14 @@ export function getStudyDay(timeMs: number, dayStartHour: number): DayNumber {
 /** Returns the instant at which `studyDay` starts in the current time zone. */
 export function getStudyDayStartMs(studyDay: DayNumber, dayStartHour: number): number {
   const { year, month, day } = DateTime.fromMillis(studyDay * MS_PER_DAY, { zone: 'utc' });
-  return DateTime.fromObject({ year, month, day, hour: dayStartHour }).toMillis();
+  // An hour that repeats when clocks go back has two offsets, and the day starts at the earlier one.
+  const startTimes = DateTime.fromObject({
+    year,
+    month,
+    day,
+    hour: dayStartHour,
+  }).getPossibleOffsets();
+  return Math.min(...startTimes.map((startTime) => startTime.toMillis()));
 }
 
 export function getLocalDayNumber(timeMs: number): DayNumber {
