@@ -17,11 +17,14 @@ export function appendSession(
   };
 }
 
-/** Removes the oldest quarter of the sessions, with their answers. */
+/**
+ * Removes the oldest quarter of the sessions, with their answers. Counts from the newest, where the
+ * two lists stay aligned after an interrupted removal or the loss of one to corruption.
+ */
 export function removeOldestHistory({ sessions, answerGroups }: History): History {
-  const removedCount = Math.ceil(Math.max(sessions.length, answerGroups.length) / 4);
+  const keptCount = Math.floor((Math.max(sessions.length, answerGroups.length) * 3) / 4);
   return {
-    sessions: sessions.slice(removedCount),
-    answerGroups: answerGroups.slice(removedCount),
+    sessions: sessions.slice(Math.max(sessions.length - keptCount, 0)),
+    answerGroups: answerGroups.slice(Math.max(answerGroups.length - keptCount, 0)),
   };
 }
