@@ -35,8 +35,8 @@ function archiveEndedSession(): void {
   const session = activeSessionCollection.getValue();
   const finishedSession = session && toFinishedSession(session);
   if (!session || !finishedSession) return;
-  if (!recordSession(finishedSession, listAnswers(session))) return;
   if (session.isFreeMockExam && countResponses(session).answeredCount > 0) markFreeMockExamUsed();
+  if (!recordSession(finishedSession, listAnswers(session))) return;
   void activeSessionCollection.setValue(null);
 }
 
