@@ -8,6 +8,8 @@ const schedulerCardSchema = z.object({
   difficulty: z.number().min(1).max(10),
   lastReviewDay: z.number(),
   dueDay: z.number(),
+  /** `dueDay` at the start of `lastReviewDay`. Absent if the card was created on that day. */
+  previousDueDay: z.number().optional(),
 });
 
 export const schedulerCardsSchema = z.record(schedulerCardSchema);

@@ -3,7 +3,7 @@ import type { QuestionRecords } from '@/features/history/utils/questionRecords';
 import { getStudyDayStartMs } from '@/shared/utils/calendar';
 
 import type { SchedulerCards } from '../types';
-import { listDueIds, type PlanDays } from './scheduler';
+import { getCardsAtDayStart, listDueIds, type PlanDays } from './scheduler';
 
 const MIN_DAILY_UNSEEN_COUNT = 10;
 
@@ -46,14 +46,15 @@ export function getDailyPlan(input: PlanInput): DailyPlan {
   const newTodayCount = todayRecords.filter(({ firstAnsweredAt }) =>
     isToday(firstAnsweredAt),
   ).length;
-  const reviewedTodayCount = todayRecords.length - newTodayCount;
-  const dueIds = listDueIds(cards, input).filter(
-    (id) => findBankQuestion(id) && records.has(id) && !isToday(records.get(id)?.lastAnsweredAt),
+  const dayStartDueIds = listDueIds(getCardsAtDayStart(cards, today), input).filter(
+    (id) => findBankQuestion(id) && records.has(id) && !isToday(records.get(id)?.firstAnsweredAt),
   );
+  const dueIds = dayStartDueIds.filter((id) => !isToday(records.get(id)?.lastAnsweredAt));
+  const reviewedTodayCount = dayStartDueIds.length - dueIds.length;
 
   const unseenPace = getUnseenPace(QUESTIONS.length - bankRecords.length + newTodayCount, input);
   const reviewLimit = dailyQuestionLimit - Math.min(unseenPace, Math.floor(dailyQuestionLimit / 2));
-  const reviewTarget = Math.min(dueIds.length + reviewedTodayCount, reviewLimit);
+  const reviewTarget = Math.min(dayStartDueIds.length, reviewLimit);
   const targetCount = Math.min(reviewTarget + unseenPace, dailyQuestionLimit);
 
   const doneCount = Math.min(todayRecords.length, targetCount);

@@ -25,7 +25,8 @@ export function reviewCard(
     getRating(card, isCorrect),
   );
   const dueDay = day + algorithm.next_interval(stability, elapsedDays);
-  return { stability, difficulty, lastReviewDay: day, dueDay };
+  const previousDueDay = card?.lastReviewDay === day ? card.previousDueDay : card?.dueDay;
+  return { stability, difficulty, lastReviewDay: day, dueDay, previousDueDay };
 }
 
 /** Clamped when read, so that a change of exam date applies to every card at once. */
@@ -39,6 +40,16 @@ export interface PlanDays {
   today: DayNumber;
   /** Null when there is no exam date or it has passed. */
   examDay: DayNumber | null;
+}
+
+/** Gives the cards reviewed on `today` the due days that they had when it started. */
+export function getCardsAtDayStart(cards: SchedulerCards, today: DayNumber): SchedulerCards {
+  const dayStartCards = { ...cards };
+  Object.entries(cards).forEach(([id, card]) => {
+    if (card.lastReviewDay !== today || card.previousDueDay === undefined) return;
+    dayStartCards[id] = { ...card, lastReviewDay: today - 1, dueDay: card.previousDueDay };
+  });
+  return dayStartCards;
 }
 
 /** Returns the ids that are due, the most likely to be forgotten first. */
