@@ -25,6 +25,6 @@ it('loses and doubles no saved answer, and keeps at most one session in progress
       const state = await createInitialState();
       await fc.asyncModelRun(() => state, [...commands, restartCommand]);
     }),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 40 },
   );
 });
