@@ -58,6 +58,16 @@ function matchesEveryWord(texts: readonly SearchText[], query: SearchText): bool
     );
 }
 
+/** The possible singulars of a query that ends in a plural: "lumens", "pouches", "biopsies". */
+function listSingularForms({ spaced }: SearchText): SearchText[] {
+  const forms = [
+    spaced.replace(/([a-z]{2}[a-rt-z])s$/, '$1'),
+    spaced.replace(/(ch|sh|ss|x)es$/, '$1'),
+    spaced.replace(/([a-z]{2})ies$/, '$1y'),
+  ];
+  return forms.filter((form) => form !== spaced).map(toSearchText);
+}
+
 /** From the best kind of match to the weakest. */
 const MATCH_TESTS: ((entry: SearchEntry, query: SearchText) => boolean)[] = [
   ({ names }, query) => names[0]?.compact === query.compact,
@@ -89,10 +99,14 @@ export function createSearch<Item extends object>(
   return (items, queryText) => {
     const query = toSearchText(queryText);
     if (query.compact === '') return [...items];
+    const queries = [query, ...listSingularForms(query)];
     const itemsByRank = MATCH_TESTS.map((): Item[] => []);
     for (const item of items) {
       const entry = getEntry(item);
-      itemsByRank[MATCH_TESTS.findIndex((isMatch) => isMatch(entry, query))]?.push(item);
+      const isExact = MATCH_TESTS[0]?.(entry, query);
+      const rank = MATCH_TESTS.findIndex((isMatch) => queries.some((form) => isMatch(entry, form)));
+      if (isExact) itemsByRank[0]?.unshift(item);
+      else itemsByRank[rank]?.push(item);
     }
     return itemsByRank.flat();
   };

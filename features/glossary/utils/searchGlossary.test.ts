@@ -76,3 +76,11 @@ it('returns each term at most once for any query', () => {
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+it.each([
+  ['lumens', 'Lumen'],
+  ['peel pouches', 'Peel pouch'],
+  ['Autoclaves', 'Steam sterilizer'],
+])('finds the bundled term for the plural "%s"', (query, expectedTerm) => {
+  expect(searchGlossary(TERMS, query)[0]?.term).toBe(expectedTerm);
+});

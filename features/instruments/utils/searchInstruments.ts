@@ -1,6 +1,9 @@
 import type { Instrument } from '@/content';
 import { createSearch } from '@/shared/utils/searchText';
 
-export const searchInstruments = createSearch<Instrument>(({ name, aliases }) => ({
+import { CATEGORY_NAMES } from './instrumentLabels';
+
+export const searchInstruments = createSearch<Instrument>(({ name, aliases, category }) => ({
   names: [name, ...aliases],
+  description: CATEGORY_NAMES[category],
 }));
