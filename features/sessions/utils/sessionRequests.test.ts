@@ -80,6 +80,16 @@ it('gives a free learner a full mock exam of 3 hours', () => {
   expect(request).toMatchObject({ mode: 'test', timeLimitSec: 10_800, isFreeMockExam: true });
 });
 
+it('reveals few new questions to a free learner who repeats blank mock exams', () => {
+  const form = { outlineId: 'domains', questionCount: 150 } as const;
+  const seenIds = new Set<string>();
+  for (let examCount = 0; examCount < 10; examCount += 1) {
+    const context = createContext(createAnswers([...seenIds], false), FREE_ACCESS);
+    createMockExamRequest(form, context).questionIds.forEach((id) => seenIds.add(id));
+  }
+  expect(seenIds.size).toBeLessThan(175);
+});
+
 it('gives the short form 50 questions and 60 minutes', () => {
   const request = createMockExamRequest({ outlineId: 'cspdt', questionCount: 50 }, createContext());
   expect(request.questionIds).toHaveLength(50);

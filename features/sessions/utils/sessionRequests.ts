@@ -1,4 +1,5 @@
 import {
+  findBankQuestion,
   getOutline,
   getSubtopicQuestions,
   QUESTIONS,
@@ -8,6 +9,7 @@ import {
 } from '@/content';
 import type { SessionMode } from '@/features/history/types';
 import { canOpenItem, canReviewQuestion, type Access } from '@/features/subscription/utils/access';
+import { createSeededRandom, shuffle } from '@/shared/utils/random';
 
 import type { SessionRequest } from '../types';
 import {
@@ -79,18 +81,30 @@ export interface MockExamForm {
   questionCount: number;
 }
 
+/**
+ * A blank free exam is not used up, yet its Results reveal every answer. Drawing the same paid
+ * questions each time keeps repeated blank exams from opening the whole bank.
+ */
+function getFreeMockExamContext(context: SelectionContext): SelectionContext {
+  const seenFreeIds = [...context.seenQuestionIds].filter((id) => findBankQuestion(id)?.free);
+  return { ...context, seenQuestionIds: new Set(seenFreeIds), random: createSeededRandom('free') };
+}
+
 export function createMockExamRequest(
   { outlineId, questionCount }: MockExamForm,
   context: RequestContext,
 ): SessionRequest {
   const formName = questionCount === MOCK_QUESTION_COUNTS.full ? 'Mock Exam' : 'Short Mock Exam';
+  const isFreeMockExam = !context.access.hasFullAccess;
+  const selectionContext = isFreeMockExam ? getFreeMockExamContext(context) : context;
+  const questionIds = selectByOutline(getOutline(outlineId), questionCount, selectionContext);
   return {
     kind: 'mock',
     mode: 'test',
     title: outlineId === 'domains' ? formName : `${outlineId.toUpperCase()} ${formName}`,
-    questionIds: selectByOutline(getOutline(outlineId), questionCount, context),
+    questionIds: shuffle(questionIds, context.random),
     timeLimitSec: questionCount * SECONDS_PER_MOCK_QUESTION,
     outlineId,
-    isFreeMockExam: !context.access.hasFullAccess,
+    isFreeMockExam,
   };
 }
