@@ -10,10 +10,12 @@ export function countCharacters(text: string): number {
   return [...text].length;
 }
 
+const VISIBLE_CHARACTER = /[^\s\u200b-\u200f\u2060]/;
+
 export const nameSchema = z
   .string()
   .trim()
-  .min(1, 'Enter a name.')
+  .regex(VISIBLE_CHARACTER, 'Enter a name.')
   .refine(
     (name) => countCharacters(name) <= MAX_NAME_LENGTH,
     `Use ${MAX_NAME_LENGTH} characters or fewer.`,

@@ -72,12 +72,19 @@ export function PresetSection({ input, units, openPresetId, onOpen }: PresetSect
     setDraft({ title: 'Save as preset', preset });
   }
 
+  /** A default name describes the old inputs, so it changes with them. */
+  function createUpdateDraft(preset: Preset) {
+    const defaultNames = [describeCycleInput(preset, 'metric'), describeCycleInput(preset, 'us')];
+    const name = defaultNames.includes(preset.name) ? description : preset.name;
+    setDraft({ title: 'Update preset', preset: { ...preset, ...input, name } });
+  }
+
   return (
     <>
       {openPreset && describeCycleInput(openPreset, units) !== description && (
         <Button
           label={`Update “${openPreset.name}”`}
-          onPress={() => setDraft({ title: 'Update preset', preset: { ...openPreset, ...input } })}
+          onPress={() => createUpdateDraft(openPreset)}
         />
       )}
       <Button variant="outlined" label="Save as preset" onPress={createDraft} />

@@ -1,4 +1,4 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import {
   AdaptiveRow,
@@ -11,6 +11,7 @@ import { useTheme } from '@/shared/theme';
 
 import { describeRatio } from '../utils/dilutionText';
 import { ratioFieldsSchema, type RatioValues } from '../utils/formSchemas';
+import { createRatioValues } from '../utils/formValues';
 import { DecimalField } from './FormFields';
 
 const MODE_CHOICES: Choice<RatioValues['mode']>[] = [
@@ -21,18 +22,26 @@ const MODE_CHOICES: Choice<RatioValues['mode']>[] = [
 /** Edits the `ratio` field of the enclosing form. `hasSummary` spells the ratio out below it. */
 export function RatioFields({ hasSummary }: { hasSummary?: boolean }) {
   const { isLargeText } = useTheme();
+  const { setValue } = useFormContext();
   const { field: mode } = useController({
     name: 'ratio.mode',
     rules: { deps: ['ratio.concentrateParts', 'ratio.waterParts', 'ratio.ouncesPerGallon'] },
   });
   const ratio = ratioFieldsSchema.safeParse(useWatch({ name: 'ratio' })).data;
+
+  /** Carries the ratio into the other format, so that switching does not change the result. */
+  function changeMode(nextMode: RatioValues['mode']) {
+    if (ratio && nextMode !== mode.value) setValue('ratio', createRatioValues(ratio));
+    mode.onChange(nextMode);
+  }
+
   return (
     <>
       <SegmentedControl
         label="Ratio format"
         choices={MODE_CHOICES}
         value={mode.value}
-        onChange={mode.onChange}
+        onChange={changeMode}
       />
       {mode.value === 'parts' ? (
         <AdaptiveRow gap="md" align="flex-start">

@@ -20,8 +20,8 @@ export function ReadyToUseResult({ product }: { product: DilutionProduct }) {
           </Heading>
         </Row>
         <AppText color="onPrimary">
-          Add no water. Even the water on a wet device weakens the solution, so remove excess
-          moisture first.
+          Add no water yourself. Even the water on a wet device weakens the solution, so remove
+          excess moisture first.
         </AppText>
       </Card>
       <Card>

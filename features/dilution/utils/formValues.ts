@@ -17,13 +17,18 @@ export function formatFieldValue(value: number | null | undefined): string {
 }
 
 export function createRatioValues(ratio: Ratio | null): RatioValues {
-  const isPerGallon = ratio?.waterParts === OUNCES_PER_GALLON;
   return {
     mode: 'parts',
     concentrateParts: formatFieldValue(ratio?.concentrateParts ?? 1),
     waterParts: formatFieldValue(ratio?.waterParts),
-    ouncesPerGallon: isPerGallon ? formatFieldValue(ratio.concentrateParts) : '',
+    ouncesPerGallon: ratio ? formatOuncesPerGallon(ratio) : '',
   };
+}
+
+/** Returns '' for a ratio that has no short exact form, such as 1 + 127, rather than rounding it. */
+function formatOuncesPerGallon({ concentrateParts, waterParts }: Ratio): string {
+  const ounces = (concentrateParts * OUNCES_PER_GALLON) / waterParts;
+  return Number(ounces.toFixed(4)) === ounces ? formatFieldValue(ounces) : '';
 }
 
 export function createCalculatorValues(units: Units): CalculatorValues {

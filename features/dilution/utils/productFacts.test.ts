@@ -17,7 +17,7 @@ it('accepts every bundled product under the saved product schema', () => {
 
 it.each([
   ['glutaraldehyde', ['20–90 min', '20–25 °C', '1.5% or higher', '14–30 days']],
-  ['glutaraldehyde-2-4', [LABEL, LABEL, '1.5% or higher', LABEL]],
+  ['glutaraldehyde-2-4', ['45 min', '25 °C', '1.5%', '14 days']],
   ['opa-manual', ['12 min', '20 °C', '0.3%', '14 days']],
   ['opa-reprocessor', ['5 min', '25 °C', '0.3%', '14 days']],
   ['peroxide-7-5', ['30 min', '20 °C', '6%', '21 days']],
@@ -25,7 +25,7 @@ it.each([
   ['peroxide-peracetic', ['15 min', '20 °C', LABEL, '14 days']],
   ['peracetic-blend', ['25 min', '20 °C', '500 ppm peracetic acid', LABEL]],
   ['peracetic-reusable', ['7 min', '20 °C', LABEL, '5 days']],
-  ['peracetic-reprocessor', [LABEL, LABEL, LABEL, LABEL]],
+  ['peracetic-reprocessor', ['5 min', '30 °C', '850 ppm', LABEL]],
 ])('matches the source conditions of %s', (productId, expectedValues) => {
   const product = getProduct(productId);
   expect(describeProductRatio(product)).toBe('Ready to use');

@@ -41,41 +41,43 @@ export function PositionPicker<Position extends string>(
           {value ? `${choices[value].label}. Tap it again to remove.` : prompt}
         </Caption>
       </Column>
-      <View role="radiogroup" aria-label={title} style={styles.drawing}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg
-            width="100%"
-            height="100%"
-            viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-          >
-            {children}
-          </Svg>
-        </View>
-        {positions.map((position) => {
-          const { x, y, label } = choices[position];
-          const isSelected = position === value;
-          return (
-            <AppPressable
-              key={position}
-              role="radio"
-              aria-label={label}
-              aria-checked={isSelected}
-              onPress={() => onChange(isSelected ? null : position)}
-              style={[
-                styles.target,
-                { left: `${50 + (x / width) * 100}%`, top: `${50 + (y / height) * 100}%` },
-              ]}
+      <View style={styles.frame}>
+        <View role="radiogroup" aria-label={title} style={styles.drawing}>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <Svg
+              width="100%"
+              height="100%"
+              viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
             >
-              <View style={[styles.marker, isSelected && styles.selectedMarker]}>
-                <Icon
-                  icon={isSelected ? Check : Plus}
-                  color={isSelected ? 'onSelection' : 'selection'}
-                  size={18}
-                />
-              </View>
-            </AppPressable>
-          );
-        })}
+              {children}
+            </Svg>
+          </View>
+          {positions.map((position) => {
+            const { x, y, label } = choices[position];
+            const isSelected = position === value;
+            return (
+              <AppPressable
+                key={position}
+                role="radio"
+                aria-label={label}
+                aria-checked={isSelected}
+                onPress={() => onChange(isSelected ? null : position)}
+                style={[
+                  styles.target,
+                  { left: `${50 + (x / width) * 100}%`, top: `${50 + (y / height) * 100}%` },
+                ]}
+              >
+                <View style={[styles.marker, isSelected && styles.selectedMarker]}>
+                  <Icon
+                    icon={isSelected ? Check : Plus}
+                    color={isSelected ? 'onSelection' : 'selection'}
+                    size={18}
+                  />
+                </View>
+              </AppPressable>
+            );
+          })}
+        </View>
       </View>
     </Card>
   );
@@ -84,12 +86,9 @@ export function PositionPicker<Position extends string>(
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = createStyleHook(({ colors }) => ({
-  drawing: {
-    width: '100%',
-    maxWidth: 400,
-    alignSelf: 'center',
-    aspectRatio: VIEW_BOX.width / VIEW_BOX.height,
-  },
+  // Two views, because Yoga applies aspectRatio before maxWidth.
+  frame: { width: '100%', maxWidth: 400, alignSelf: 'center' },
+  drawing: { width: '100%', aspectRatio: VIEW_BOX.width / VIEW_BOX.height },
   target: {
     ...CENTERED,
     position: 'absolute',

@@ -44,9 +44,11 @@ const NEXT_VIEWS: Record<BuilderStep, Choice<BuilderView>> = {
 
 export function TrayBuilder(source: TraySource) {
   const { isLargeText } = useTheme();
-  const { name, draft, dispatch, saveTray, removedInstrumentCount } = useTrayEditor(source);
+  const { name, isStored, draft, dispatch, saveTray, removedInstrumentCount } =
+    useTrayEditor(source);
   const [view, setView] = useState<BuilderView>('assemble');
   const [isNameDialogOpen, setIsNameDialogOpen] = useState(false);
+  const saveLabel = isStored ? 'Save changes' : 'Save as My Tray';
   const openNameDialog = () => setIsNameDialogOpen(true);
 
   // Large text leaves no room to pin the gauge, so it scrolls with the count sheet.
@@ -63,7 +65,7 @@ export function TrayBuilder(source: TraySource) {
   );
   const footer =
     view === 'result' ? (
-      <Button label="Save as My Tray" onPress={openNameDialog} />
+      <Button label={saveLabel} onPress={openNameDialog} />
     ) : (
       <Button label={NEXT_VIEWS[view].label} onPress={() => setView(NEXT_VIEWS[view].value)} />
     );
@@ -95,7 +97,7 @@ export function TrayBuilder(source: TraySource) {
       </Screen>
       {isNameDialogOpen && (
         <NameDialog
-          title="Save as My Tray"
+          title={saveLabel}
           initialName={name}
           onSave={saveTray}
           onClose={() => setIsNameDialogOpen(false)}

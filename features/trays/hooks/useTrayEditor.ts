@@ -33,5 +33,8 @@ export function useTrayEditor({ savedTray, template }: TraySource) {
   const removedInstrumentCount = savedTray
     ? savedTray.items.length - restoreDraft(savedTray).items.length
     : 0;
-  return { name: baseline.name, draft, dispatch, saveTray, removedInstrumentCount };
+  const isStored = trayStore.collection.useSelector((trays) =>
+    trays.some(({ id }) => id === baseline.id),
+  );
+  return { name: baseline.name, isStored, draft, dispatch, saveTray, removedInstrumentCount };
 }

@@ -47,10 +47,10 @@ function checkWeight(draft: TrayDraft, units: Units): Finding | null {
   const grossGrams = getGrossGrams(draft);
   const excessGrams = getExcessGrams(grossGrams);
   if (excessGrams === 0) return null;
-  const [gross, excess, limit] = [grossGrams, excessGrams, WEIGHT_LIMIT_GRAMS].map((grams) =>
+  const [excess, limit] = [excessGrams, WEIGHT_LIMIT_GRAMS].map((grams) =>
     formatWeight(grams, units),
   );
-  const reason = `It weighs ${gross}, which is ${excess} over the ${limit} limit. Heavy sets dry poorly and are unsafe to lift, so split this one in two.`;
+  const reason = `It is ${excess} over the ${limit} limit. Heavy sets dry poorly and are unsafe to lift, so split this one in two.`;
   return { id: 'weight', step: 'assemble', title: 'The tray is too heavy', reason };
 }
 
