@@ -30,7 +30,7 @@ export function createInstrumentQuestion(instrument: Instrument): Question {
     optionRationales: [
       keyFeature,
       ...distractors.map(
-        ({ distinguishingFeatures }) => `That one differs: ${distinguishingFeatures[0]}`,
+        ({ distinguishingFeatures }) => `How that one looks: ${distinguishingFeatures[0]}`,
       ),
     ],
     explanation: [...otherFeatures, instrument.use].join(' '),

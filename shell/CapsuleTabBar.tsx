@@ -4,7 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Library from 'lucide-react-native/icons/library';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppPressable, AppText, Icon } from '@/shared/components/ui';
 import { createStyleHook, radii, shadows, sizes, spacing } from '@/shared/theme';
@@ -16,6 +16,9 @@ export const TABS = [
   { routeName: 'reference', label: 'Reference', icon: Library },
   { routeName: 'progress', label: 'Progress', icon: ChartColumn },
 ];
+
+/** iOS has no accessibility trait for a tab, and would read it as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -29,7 +32,7 @@ export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps) 
           return (
             <AppPressable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isFocused}
               onPress={() => navigation.navigate(routeName)}

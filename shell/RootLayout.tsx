@@ -21,7 +21,11 @@ export function RootLayout() {
           animation: isMotionReduced ? 'none' : 'default',
           contentStyle: { backgroundColor: colors.background },
         }}
-      />
+      >
+        <Stack.Screen name="(tabs)" />
+        {/* A swipe meant as "previous question" must not leave a timed exam. */}
+        <Stack.Screen name="session" options={{ gestureEnabled: false }} />
+      </Stack>
       <SessionExpiryWatcher />
     </>
   );

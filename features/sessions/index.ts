@@ -8,8 +8,13 @@ export { QuestionDetailScreen } from './screens/QuestionDetailScreen';
 export { ResultsScreen } from './screens/ResultsScreen';
 export { SessionScreen } from './screens/SessionScreen';
 export { openSession } from './services/openSession';
-export { activeSessionCollection, recoverActiveSession } from './stores/activeSessionStore';
+export {
+  activeSessionCollection,
+  finishSessionEarly,
+  recoverActiveSession,
+} from './stores/activeSessionStore';
 export type { ActiveSession, SessionRequest } from './types';
 export * from './utils/selectQuestions';
 export * from './utils/sessionRequests';
+export { countResponses } from './utils/sessionSummary';
 export type { Statistics } from './utils/statistics';

@@ -96,6 +96,18 @@ it('updates the open preset with changed inputs', async () => {
   expect(presetStore.collection.getValue()).toMatchObject([{ ...PRESET, tempC: 121 }]);
 });
 
+it('updates a default name with the inputs that it describes', async () => {
+  await launchOnboardedApp(CALCULATOR);
+  await press('Save as preset');
+  await press('Save');
+  await press(/^Prevacuum 132/);
+  await press('135 °C', 'radio');
+  await press(/^Update/);
+  await press('Save');
+
+  expect(presetStore.collection.getValue()[0]?.name).toMatch(/^Prevacuum 135/);
+});
+
 it('renames a preset without changing its inputs', async () => {
   await launchWithPreset();
   await press('Rename Linens');

@@ -75,6 +75,15 @@ describe('calculator', () => {
     expectMix('3.9 oz', '124.1 oz');
   });
 
+  it('carries the ratio over when its format is switched', async () => {
+    await launchOnboardedApp(CALCULATOR);
+    await typeText('Water parts', '64');
+    await press('Oz per gallon', 'radio');
+
+    expect(screen.getByLabelText('Ounces per gallon of water')).toHaveDisplayValue('2');
+    expectMix('15.4 mL', '984.6 mL');
+  });
+
   it('keeps an invalid typed ratio and its error while a product is selected', async () => {
     await launchOnboardedApp(CALCULATOR);
     await typeText('Water parts', '1:128');

@@ -1,7 +1,14 @@
 import { createSampleHistory } from '@/dev/sampleHistory';
 import * as greeting from '@/features/home/utils/greeting';
 
-import { advanceTime, launchOnboardedApp, press, restartApp, screen } from '../support/app';
+import {
+  advanceTime,
+  launchOnboardedApp,
+  press,
+  TAB_ROLE,
+  restartApp,
+  screen,
+} from '../support/app';
 import { device } from '../support/device';
 import { createFullHistory } from '../support/fullHistory';
 import { chooseOption, getActiveSession } from '../support/session';
@@ -23,7 +30,7 @@ describe('a failed read', () => {
     device.storage.clearFaults();
     await press('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
   });
 });
 
@@ -80,14 +87,14 @@ it.each(['/no-such-page', '/results/missing', '/domains/missing', '/instruments/
     await launchOnboardedApp({ url });
     await press('Go to Home');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
   },
 );
 
 it('leads to Home from a session link when no session is in progress', async () => {
   await launchOnboardedApp({ url: '/session' });
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
 });
 
 it('recovers from a rendering error through the error boundary', async () => {
@@ -103,5 +110,5 @@ it('recovers from a rendering error through the error boundary', async () => {
   consoleError.mockRestore();
   await press('Try again');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
 });

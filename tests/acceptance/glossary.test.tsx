@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { findTerm, TERMS } from '@/content';
 import { createAlphabeticalList, sortTerms } from '@/features/glossary/utils/alphabeticalList';
 
-import { advanceTime, launchOnboardedApp, press, screen, typeText } from '../support/app';
+import { advanceTime, launchOnboardedApp, press, pressTab, screen, typeText } from '../support/app';
 
 const { letters } = createAlphabeticalList(sortTerms(TERMS));
 const LETTER_HEIGHT = 20;
@@ -15,7 +15,7 @@ const getLetterIndex = () => screen.getByRole('adjustable', { name: 'Jump to let
 
 async function openGlossary(): Promise<void> {
   await launchOnboardedApp();
-  await press('Reference', 'tab');
+  await pressTab('Reference');
   await press('Glossary', 'radio');
 }
 

@@ -8,6 +8,7 @@ import {
   launchApp,
   launchOnboardedApp,
   press,
+  TAB_ROLE,
   restartApp,
   screen,
 } from '../support/app';
@@ -38,7 +39,7 @@ describe('onboarding', () => {
     await press('Skip');
     await restartApp();
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
   });
 });
 

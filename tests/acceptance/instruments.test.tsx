@@ -2,7 +2,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { findInstrument } from '@/content';
 
-import { advanceTime, launchOnboardedApp, press, screen, typeText } from '../support/app';
+import { advanceTime, launchOnboardedApp, press, pressTab, screen, typeText } from '../support/app';
 import {
   answerQuestions,
   chooseOption,
@@ -127,7 +127,7 @@ describe('the visual quiz', () => {
 
     it('appears in the session history', async () => {
       await press('Back');
-      await press('Progress', 'tab');
+      await pressTab('Progress');
 
       expect(screen.getByRole('button', { name: /^Instrument quiz.*50%$/ })).toBeOnTheScreen();
     });

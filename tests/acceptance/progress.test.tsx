@@ -1,7 +1,7 @@
 import { createSampleHistory } from '@/dev/sampleHistory';
 import type { Session } from '@/features/history';
 
-import { launchOnboardedApp, press, screen } from '../support/app';
+import { launchOnboardedApp, press, pressTab, screen } from '../support/app';
 import { answerQuestions, chooseOption, getActiveSession, getQuestionAt } from '../support/session';
 
 function createMockSessions(correctCounts: number[], questionCount = 150): Session[] {
@@ -21,7 +21,7 @@ function createMockSessions(correctCounts: number[], questionCount = 150): Sessi
 async function leaveForProgress(): Promise<void> {
   await press('Close');
   await press('Save and leave');
-  await press('Progress', 'tab');
+  await pressTab('Progress');
 }
 
 describe('the mock exam trend', () => {
@@ -78,7 +78,7 @@ it('practices the missed questions', async () => {
   await press('Close');
   await press('Finish with 2 answers');
   await press('Close');
-  await press('Progress', 'tab');
+  await pressTab('Progress');
   await press('Missed questions, 1 to review');
   await press('Practice 1 question');
 

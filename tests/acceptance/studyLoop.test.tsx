@@ -1,6 +1,6 @@
 import { DOMAINS, findBankQuestion } from '@/content';
 
-import { launchApp, launchOnboardedApp, press, restartApp, screen } from '../support/app';
+import { launchApp, launchOnboardedApp, press, pressTab, restartApp, screen } from '../support/app';
 import {
   answerQuestions,
   getActiveSession,
@@ -15,7 +15,7 @@ const THREE_HOURS_MS = 3 * 60 * 60 * 1000;
 it('acceptance check 1: a fresh install shows an empty Progress tab with no chart', async () => {
   await launchApp();
   await press('Skip');
-  await press('Progress', 'tab');
+  await pressTab('Progress');
 
   expect(screen.getByText('Take your first quiz')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/chart/i)).toBeNull();
@@ -68,7 +68,7 @@ it('acceptance check 12: a bookmark is listed after a restart', async () => {
   await press('Bookmark');
 
   await restartApp();
-  await press('Progress', 'tab');
+  await pressTab('Progress');
   await press(/^Bookmarks/);
 
   expect(screen.getByText(stem)).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { QUESTIONS } from '@/content';
 import { createSampleHistory } from '@/dev/sampleHistory';
+import { sessionsCollection } from '@/features/history';
 import { sectionMarksCollection } from '@/features/study-plan';
 
 import { launchOnboardedApp, press, restartApp, screen, type LaunchOptions } from '../support/app';
@@ -38,6 +39,16 @@ describe('the daily plan', () => {
     await press('Finish today’s plan');
 
     expect(screen.getByText('3 of 10')).toBeOnTheScreen();
+  });
+
+  it('starts afresh on a later day and keeps the answers of the unfinished plan', async () => {
+    await answerQuestions(repeatOutcome('correct', 3));
+    jest.setSystemTime(Date.now() + MS_PER_DAY);
+    await restartApp(SUBSCRIBER);
+    await press('Start today’s plan');
+
+    expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+    expect(sessionsCollection.getValue()).toMatchObject([{ kind: 'plan', correctCount: 3 }]);
   });
 
   it('says when it is done', async () => {

@@ -67,6 +67,17 @@ describe('the free tier', () => {
     expect(screen.getByText('10 of 10 correct')).toBeOnTheScreen();
   });
 
+  it('keeps the current question when a locked grid cell opens the Paywall', async () => {
+    await launchOnboardedApp({ url: '/domains/storage' });
+    await press('Test', 'radio');
+    await press('Start 20 questions');
+    await press('All questions');
+    await press('Question 15, unanswered, locked');
+    await press('Close');
+
+    expect(screen.getByText('1 of 20')).toBeOnTheScreen();
+  });
+
   it('locks the mock exam once the free one is used', async () => {
     await finishFreeMockExam();
     await press('Close');

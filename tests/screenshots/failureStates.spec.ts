@@ -59,9 +59,10 @@ test('a full history', async ({ page }) => {
 });
 
 test('a mock exam that runs out of time', async ({ page }) => {
+  await page.clock.install();
   await openApp(page, { url: '/mock-exam' });
   await press(page, 'Start exam');
-  await page.clock.setFixedTime(Date.now() + (3 * 60 - 4) * 60_000);
+  await page.clock.setSystemTime(Date.now() + (3 * 60 - 4) * 60_000);
   await press(page, 'All questions');
   await press(page, 'Flagged 0', 'radio');
   await captureScreen(page, 'mock-last-minutes');
@@ -69,7 +70,7 @@ test('a mock exam that runs out of time', async ({ page }) => {
   await press(page, 'Close');
   await captureScreen(page, 'mock-leave');
   await press(page, 'Save and leave');
-  await page.clock.setFixedTime(Date.now() + 3 * 60 * 60_000);
+  await page.clock.setSystemTime(Date.now() + 3 * 60 * 60_000);
   await page.getByText('Time is up').waitFor();
   await captureScreen(page, 'mock-expired');
 });

@@ -5,10 +5,11 @@ import { createFakeBilling, type FakeBillingOptions, type FakeStore } from '@/de
 import { createStorageEntries, type StoredState } from '@/dev/storedValues';
 import { NativeDatePicker } from '@/features/preferences';
 import { AppProviders } from '@/shell/AppProviders';
+import { TAB_ROLE } from '@/shell/CapsuleTabBar';
 
 import { device } from './device';
 
-export { screen };
+export { screen, TAB_ROLE };
 
 /** Longer than the double-tap interval. */
 const PRESS_INTERVAL_MS = 350;
@@ -53,6 +54,10 @@ export async function restartApp(options?: LaunchOptions): Promise<FakeStore> {
 export async function press(name: string | RegExp, role: Role = 'button'): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(PRESS_INTERVAL_MS);
+}
+
+export function pressTab(name: string): Promise<void> {
+  return press(name, TAB_ROLE);
 }
 
 export async function typeText(label: string | RegExp, text: string): Promise<void> {

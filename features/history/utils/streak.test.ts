@@ -9,7 +9,8 @@ it.each([
   ['days that end yesterday', [8, 9], 2],
   ['days that end before yesterday', [7, 8], 0],
   ['days after a gap', [6, 7, 9, 10], 2],
-  ['days up to today when the clock was set back', [9, 10, 11], 2],
+  ['a day that a later day start has put ahead of today', [11], 1],
+  ['days up to today when the clock was set far back', [9, 10, 15], 2],
 ])('counts %s', (_description, studyDays, dayCount) => {
   expect(getStreak(new Set(studyDays), 10)).toBe(dayCount);
 });

@@ -14,14 +14,16 @@ function toLocalDate(date: IsoDate): Date {
 
 /** On Android the library opens the system dialog, which has its own buttons. */
 function AndroidDatePicker({ value, minimumDate, onSelect, onClose }: DatePickerProps) {
-  return (
+  // Created once, because any new prop resets the day selected in the open dialog.
+  const [picker] = useState(() => (
     <DateTimePicker
       value={toLocalDate(value)}
       minimumDate={toLocalDate(minimumDate)}
       onValueChange={(_event, date) => onSelect(getLocalIsoDate(date.getTime()))}
       onDismiss={onClose}
     />
-  );
+  ));
+  return picker;
 }
 
 function IosDatePicker({ value, minimumDate, onSelect, onClose }: DatePickerProps) {
@@ -31,6 +33,7 @@ function IosDatePicker({ value, minimumDate, onSelect, onClose }: DatePickerProp
     <Dialog title="Exam date" onClose={onClose}>
       <DateTimePicker
         display="inline"
+        style={{ alignSelf: 'center' }}
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}
         value={toLocalDate(selectedDate)}

@@ -41,7 +41,7 @@ export function StudyFields() {
           onChange={(dayStartHour) => updateSettings({ dayStartHour })}
         />
       </ControlRow>
-      <ControlRow title="Daily maximum" description="The most questions in a day’s plan.">
+      <ControlRow title="Daily maximum" description="Caps the daily plan, part of full access.">
         <Stepper
           label="daily maximum"
           {...DAILY_LIMIT_RANGE}

@@ -12,6 +12,7 @@ import {
 } from '@/features/history';
 import { Caption, Card, Column, Heading } from '@/shared/components/ui';
 import { fontFamilies, useTheme } from '@/shared/theme';
+import { formatInteger } from '@/shared/utils/formatCount';
 
 import { useChartLayout } from '../hooks/useChartLayout';
 
@@ -29,7 +30,9 @@ const BAR_HEIGHT = 8;
 const VALUE_LABEL_SIZE = 12;
 
 function formatAccuracy(score: Score): string {
-  return score.questionCount === 0 ? 'No answers yet' : `${getScorePercent(score)}%`;
+  return score.questionCount === 0
+    ? 'No answers yet'
+    : `${getScorePercent(score)}% of ${formatInteger(score.questionCount)}`;
 }
 
 interface AccuracyBarProps {

@@ -11,6 +11,7 @@ import {
   type Session,
 } from '@/features/history';
 import { MOCK_QUESTION_COUNTS } from '@/features/sessions';
+import { canStartMockExam, useAccess } from '@/features/subscription';
 import { Caption, Card, Column, Heading, ListCard } from '@/shared/components/ui';
 import { useTheme } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/calendar';
@@ -34,6 +35,7 @@ function listPoints(sessions: readonly Session[]) {
 export function MockTrendChart({ sessions }: { sessions: readonly Session[] }) {
   const { colors } = useTheme();
   const chartLayout = useChartLayout();
+  const access = useAccess();
   const points = listPoints(sessions);
   const latestPoint = points[points.length - 1];
   if (!latestPoint) {
@@ -42,6 +44,7 @@ export function MockTrendChart({ sessions }: { sessions: readonly Session[] }) {
         icon={ChartLine}
         title="Mock exam trend"
         subtitle="Take a mock exam to start your line"
+        isLocked={!canStartMockExam(access)}
         onPress={() => router.push('/mock-exam')}
       />
     );

@@ -12,7 +12,11 @@ export function ReviewBankScreen() {
     <SavedQuestionsScreen
       title="Missed questions"
       questions={getReviewBank(records)}
-      getDetail={({ id }) => `${records.get(id)?.remainingReviewCount} right to clear`}
+      getDetail={({ id }) =>
+        records.get(id)?.remainingReviewCount === 1
+          ? 'Get it right once more'
+          : 'Get it right twice'
+      }
       emptyState={
         <EmptyState
           icon={CircleCheck}

@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Question } from '@/content';
-import { Button, ProgressBar, Row, Screen } from '@/shared/components/ui';
+import { Button, ProgressBar, Row, Screen, ToolDisclaimer } from '@/shared/components/ui';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 import { showLeaveDialog } from '../services/sessionDialogs';
@@ -45,6 +46,8 @@ export function ActiveQuestion({ session, question }: ActiveQuestionProps) {
   const position = `${currentIndex + 1} of ${questionIds.length}`;
   const isTimed = timeLimitSec !== undefined;
   const questionActions = <QuestionActions question={question} />;
+  const confirmLeaving = () => showLeaveDialog(session);
+  useAndroidBack(confirmLeaving);
   useAnnouncement(`Question ${position}. ${question.stem}`);
 
   function chooseOption(optionIndex: number) {
@@ -57,7 +60,7 @@ export function ActiveQuestion({ session, question }: ActiveQuestionProps) {
       <Screen
         title={session.kind === 'visual' ? `Instrument ${position}` : position}
         backIcon="close"
-        onBack={() => showLeaveDialog(session)}
+        onBack={confirmLeaving}
         headerRight={
           isTimed ? (
             <CountdownTimer startedAt={startedAt} timeLimitSec={timeLimitSec} />
@@ -92,6 +95,7 @@ export function ActiveQuestion({ session, question }: ActiveQuestionProps) {
           isRevealed={mode === 'study' && chosenIndex !== null}
           onChoose={chooseOption}
         />
+        {session.kind === 'visual' && <ToolDisclaimer />}
       </Screen>
       {isTimed && <KeepAwake />}
       {overviewPage && (

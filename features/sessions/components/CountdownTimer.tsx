@@ -6,7 +6,6 @@ import { AppText, Icon, Row } from '@/shared/components/ui';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { radii, spacing, useTheme } from '@/shared/theme';
 
-import { expireSessionIfDue } from '../stores/activeSessionStore';
 import { formatCountdown, getRemainingSec } from '../utils/timer';
 
 /** Well under a second, so that interval drift never skips a displayed second. */
@@ -38,7 +37,6 @@ export function CountdownTimer({ startedAt, timeLimitSec }: CountdownTimerProps)
   );
   useEffect(() => {
     const intervalId = setInterval(() => {
-      expireSessionIfDue();
       setRemainingSec(getRemainingSec({ startedAt, timeLimitSec }, Date.now()));
     }, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);

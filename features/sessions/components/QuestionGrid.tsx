@@ -106,6 +106,8 @@ interface QuestionGridProps {
 export function QuestionGrid({ session, filter, onFilterChange, onSelect }: QuestionGridProps) {
   const styles = useStyles();
   const gridWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - spacing.xl;
+  const columnCount = Math.floor(gridWidth / MIN_CELL_WIDTH);
+  const firstVisibleRow = Math.max(Math.floor(session.currentIndex / columnCount) - 2, 0);
   const { flaggedCount, unansweredCount } = countResponses(session);
   return (
     <>
@@ -123,7 +125,8 @@ export function QuestionGrid({ session, filter, onFilterChange, onSelect }: Ques
         <FlashList
           key={filter}
           data={listCells(session, filter)}
-          numColumns={Math.floor(gridWidth / MIN_CELL_WIDTH)}
+          numColumns={columnCount}
+          initialScrollIndex={filter === 'all' ? firstVisibleRow * columnCount : undefined}
           keyExtractor={({ index }) => String(index)}
           renderItem={({ item }) => <GridCell cell={item} onPress={() => onSelect(item.index)} />}
           ListEmptyComponent={EMPTY_STATES[filter]}

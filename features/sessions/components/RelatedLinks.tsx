@@ -6,7 +6,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { StyleSheet } from 'react-native';
 
 import { findCard, findTerm, type Question } from '@/content';
-import { canOpenItem, useAccess } from '@/features/subscription';
+import { canOpenItem, canUsePaidFeatures, useAccess } from '@/features/subscription';
 import { AppPressable, AppText, Badge, Column, Icon, Row } from '@/shared/components/ui';
 import { sizes, spacing } from '@/shared/theme';
 
@@ -52,6 +52,7 @@ export function RelatedLinks({ question }: { question: Question }) {
           icon={Scissors}
           label="Details and look-alikes"
           href={`/instruments/${question.instrumentId}`}
+          isLocked={!canUsePaidFeatures(access)}
         />
       )}
       <Row wrap style={styles.terms}>

@@ -14,6 +14,10 @@ import {
 
 import { getPaceSec, getSectionScores } from '../utils/results';
 import { SECONDS_PER_MOCK_QUESTION } from '../utils/sessionRequests';
+import { formatDuration } from '../utils/timer';
+
+/** A slower pace is shown in minutes or hours. */
+const MAX_PACE_IN_SECONDS = 180;
 
 interface BreakdownProps {
   session: Session;
@@ -55,7 +59,7 @@ export function PaceCard({ session, answers }: BreakdownProps) {
     <ListCard
       icon={Gauge}
       tone={isOnPace ? 'success' : 'warning'}
-      title={`${paceSec} s a question`}
+      title={`${paceSec < MAX_PACE_IN_SECONDS ? `${paceSec} s` : formatDuration(paceSec * 1000)} a question`}
       subtitle={`${isOnPace ? 'Within' : 'Slower than'} the ${SECONDS_PER_MOCK_QUESTION} s that the exam allows`}
     />
   );

@@ -1,40 +1,45 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { showDialog } from '@/shared/components/ui';
+import { dismissActionDialogs, showDialog } from '@/shared/components/ui';
 import { useForegroundEffect } from '@/shared/hooks/useForegroundEffect';
 
 import { activeSessionCollection, expireSessionIfDue } from '../stores/activeSessionStore';
 
-const CHECK_INTERVAL_MS = 1000;
+const CHECK_INTERVAL_MS = 250;
 
-/** Expires a mock exam at launch, on foreground and while the learner is on another screen. */
+function openResults(sessionId: string): void {
+  // The session is still active only if the history is full, which the session screen resolves.
+  const isActive = activeSessionCollection.getValue()?.id === sessionId;
+  router.push(isActive ? '/session' : `/results/${sessionId}`);
+}
+
+/** Expires a mock exam at launch, on foreground and on each tick, whatever screen is showing. */
 export function SessionExpiryWatcher() {
   const isOnSessionScreen = usePathname() === '/session';
   const isTimed = activeSessionCollection.useSelector(
     (session) => session?.timeLimitSec !== undefined,
   );
 
-  function checkExpiry() {
+  const reportExpiry = useEffectEvent(() => {
     const session = activeSessionCollection.getValue();
-    expireSessionIfDue();
-    const nextSession = activeSessionCollection.getValue();
-    if (!session || nextSession === session || isOnSessionScreen) return;
-    // The session is still active only if the history is full, which the session screen resolves.
-    const href = nextSession ? '/session' : `/results/${session.id}`;
+    if (session?.state !== 'expired') return;
+    dismissActionDialogs();
+    if (isOnSessionScreen) return;
     showDialog({
       title: 'Time is up',
       message: 'Your mock exam ended and was scored. Unanswered questions count as wrong.',
       dismissLabel: 'Later',
-      actions: [{ label: 'See results', onPress: () => router.push(href) }],
+      actions: [{ label: 'See results', onPress: () => openResults(session.id) }],
     });
-  }
+  });
 
-  useForegroundEffect(checkExpiry);
-  const checkExpiryOnTick = useEffectEvent(checkExpiry);
+  // Subscribed before the first check, which can expire the session at launch.
+  useEffect(() => activeSessionCollection.subscribe(() => reportExpiry()), []);
+  useForegroundEffect(expireSessionIfDue);
   useEffect(() => {
     if (!isTimed) return;
-    const intervalId = setInterval(() => checkExpiryOnTick(), CHECK_INTERVAL_MS);
+    const intervalId = setInterval(expireSessionIfDue, CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [isTimed]);
   return null;

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Flag from 'lucide-react-native/icons/flag';
@@ -8,6 +9,7 @@ import { Button, ListRow, Notice, RowGroup, Sheet } from '@/shared/components/ui
 import { goToQuestion, submitSession } from '../stores/activeSessionStore';
 import type { ActiveSession } from '../types';
 import { countResponses } from '../utils/sessionSummary';
+import { getUnlockedCount } from '../utils/sessionTransitions';
 import { QuestionGrid, type GridFilter } from './QuestionGrid';
 
 export type OverviewPage = 'grid' | 'summary';
@@ -83,8 +85,9 @@ export function SessionOverviewSheet({ session, initialPage, onClose }: SessionO
           filter={filter}
           onFilterChange={setFilter}
           onSelect={(index) => {
-            goToQuestion(index);
             onClose();
+            if (index < getUnlockedCount(session)) goToQuestion(index);
+            else router.push('/paywall');
           }}
         />
       ) : (

@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 
 import { findQuestion } from '@/content';
 import { sessionsCollection } from '@/features/history';
@@ -10,6 +10,7 @@ import { navigateBack } from '@/shared/services/navigation';
 import { ActiveQuestion } from '../components/ActiveQuestion';
 import { HistoryFullScreen } from '../components/HistoryFullScreen';
 import { offerFreeResults } from '../services/sessionDialogs';
+import { registerSessionScreen } from '../services/sessionNavigation';
 import { activeSessionCollection, unlockSessionIfEntitled } from '../stores/activeSessionStore';
 import { getUnlockedCount } from '../utils/sessionTransitions';
 
@@ -27,15 +28,17 @@ function SessionExit({ sessionId }: { sessionId: string | undefined }) {
 
 export function SessionScreen() {
   const session = activeSessionCollection.useValue();
-  // The screen keeps the session it opened with, even if a screen above it starts another.
-  const [sessionId] = useState(session?.id);
+  // Outlives the session, so that the screen can lead to its results.
+  const [sessionId, setSessionId] = useState(session?.id);
+  if (session && session.id !== sessionId) setSessionId(session.id);
+  useEffect(() => registerSessionScreen(), []);
   const { hasFullAccess } = useAccess();
   useLayoutEffect(() => {
     if (hasFullAccess) unlockSessionIfEntitled();
-  }, [hasFullAccess]);
+  }, [hasFullAccess, sessionId]);
 
   const question = findQuestion(session?.questionIds[session.currentIndex]);
-  if (!session || session.id !== sessionId) return <SessionExit sessionId={sessionId} />;
+  if (!session) return <SessionExit sessionId={sessionId} />;
   if (session.state !== 'inProgress') return <HistoryFullScreen />;
   if (!question) throw new Error(`Session ${session.id} has no question at its currentIndex`);
   if (session.currentIndex >= getUnlockedCount(session) && !hasFullAccess) {

@@ -12,6 +12,7 @@ import {
 import type { SessionRequest } from '../types';
 import type { RequestContext } from '../utils/sessionRequests';
 import { getStatistics } from '../utils/statistics';
+import { showSessionScreen, type SessionNavigation } from './sessionNavigation';
 
 /**
  * Starts the requested session and shows it, after asking about a session that is in progress.
@@ -20,7 +21,7 @@ import { getStatistics } from '../utils/statistics';
  */
 export function openSession(
   createRequest: (context: RequestContext) => SessionRequest,
-  navigation: 'push' | 'replace' = 'push',
+  navigation: SessionNavigation = 'push',
 ): void {
   const request = createRequest({
     ...getStatistics(answersCollection.getValue(), activeSessionCollection.getValue()),
@@ -32,7 +33,7 @@ export function openSession(
     return;
   }
 
-  const showSession = () => router[navigation]('/session');
+  const showSession = () => showSessionScreen(navigation);
   const activeSession = activeSessionCollection.getValue();
   if (!activeSession) {
     startSession(request);

@@ -25,7 +25,7 @@ function confirmReset(): void {
   showDialog({
     title: 'Reset progress?',
     message:
-      'This deletes your sessions, answers, bookmarks, review schedule and any session in progress. It can’t be undone. Your settings, subscription, trays, products and presets stay.',
+      'This deletes your sessions, answers, bookmarks, flashcard progress, marked sections and any session in progress. It can’t be undone. Your settings, subscription, trays, products and presets stay.',
     actions: [
       {
         label: 'Delete my progress',

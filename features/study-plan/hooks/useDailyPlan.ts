@@ -1,7 +1,12 @@
 import { router } from 'expo-router';
 
 import { useSetting } from '@/features/preferences';
-import { activeSessionCollection, openSession } from '@/features/sessions';
+import {
+  activeSessionCollection,
+  countResponses,
+  finishSessionEarly,
+  openSession,
+} from '@/features/sessions';
 import { useValueWhileFocused } from '@/shared/hooks/useValueWhileFocused';
 
 import { questionScheduleCollection } from '../stores/scheduleStore';
@@ -20,8 +25,15 @@ export function useDailyPlan(): { plan: DailyPlan; openPlan: () => void } {
   });
 
   function openPlan() {
-    if (activeSessionCollection.getValue()?.kind === 'plan') router.push('/session');
-    else openSession(({ random }) => createPlanRequest(plan, priorityInput, random));
+    const session = activeSessionCollection.getValue();
+    if (session?.kind === 'plan') {
+      const isCurrent =
+        countResponses(session).unansweredCount === plan.targetCount - plan.doneCount;
+      if (isCurrent) return router.push('/session');
+      // The plan is from another day or daily maximum. Finishing it keeps its answers.
+      finishSessionEarly();
+    }
+    openSession(({ random }) => createPlanRequest(plan, priorityInput, random));
   }
 
   return { plan, openPlan };

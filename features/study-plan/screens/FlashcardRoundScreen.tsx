@@ -12,7 +12,6 @@ import {
   Row,
   Screen,
 } from '@/shared/components/ui';
-import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 import { navigateBack } from '@/shared/services/navigation';
 import { formatCount } from '@/shared/utils/formatCount';
 
@@ -74,29 +73,31 @@ function FlashcardRound({ deck, onNextRound }: Omit<RoundEndProps, 'roundSize'>)
   const [round, setRound] = useState(() => createRound(deck, days));
   const [roundSize] = useState(round.length);
   const [isRevealed, setIsRevealed] = useState(false);
-  // The rating buttons replace the reveal button, so all three share one guard.
-  const runOnce = useDoubleTapGuard();
   const flashcard = round[0];
   if (!flashcard) return <RoundEnd deck={deck} roundSize={roundSize} onNextRound={onNextRound} />;
 
-  const rate = (isRecalled: boolean) =>
-    runOnce(() => {
-      rateFlashcard(flashcard.id, isRecalled, days.today);
-      setRound(advanceRound(round, isRecalled));
-      setIsRevealed(false);
-    });
+  const submitRating = (isRecalled: boolean) => {
+    rateFlashcard(flashcard.id, isRecalled, days.today);
+    setRound(advanceRound(round, isRecalled));
+    setIsRevealed(false);
+  };
 
   const footer = isRevealed ? (
     <Row>
       <Column grow>
-        <Button tone="selection" variant="outlined" label="Again" onPress={() => rate(false)} />
+        <Button
+          tone="selection"
+          variant="outlined"
+          label="Again"
+          onPress={() => submitRating(false)}
+        />
       </Column>
       <Column grow>
-        <Button tone="selection" label="Got it" onPress={() => rate(true)} />
+        <Button tone="selection" label="Got it" onPress={() => submitRating(true)} />
       </Column>
     </Row>
   ) : (
-    <Button tone="selection" label="Reveal" onPress={() => runOnce(() => setIsRevealed(true))} />
+    <Button tone="selection" label="Reveal" onPress={() => setIsRevealed(true)} />
   );
   return (
     <Screen

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Button, Caption, Card, RadioCardGroup, Row, Screen } from '@/shared/components/ui';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useTheme } from '@/shared/theme';
 
 import { usePlans } from '../hooks/usePlans';
@@ -31,6 +32,7 @@ export function Paywall({ onClose }: { onClose?: () => void }) {
   const plans = plansState.status === 'loaded' ? plansState.plans : [];
   const selectedPlan = plans.find(({ period }) => period === selectedPeriod) ?? plans[0];
   const hasFailed = plansState.status === 'failed';
+  useAndroidBack(onClose);
 
   const { isLargeText } = useTheme();
   const notices = (
@@ -91,9 +93,8 @@ export function Paywall({ onClose }: { onClose?: () => void }) {
         />
       )}
       <Caption>
-        You can keep using the free sample without subscribing. Payment goes through your store
-        account. A plan renews automatically unless you cancel it there at least 24 hours before the
-        period ends. Your progress stays on this phone either way.
+        The free sample needs no plan. A plan renews automatically unless you cancel it in your
+        store account at least 24 hours before it ends.
       </Caption>
       <Row wrap justify="center">
         <Button variant="text" label="Terms of Use" onPress={() => router.push('/terms-of-use')} />

@@ -33,6 +33,7 @@ interface ListRowProps {
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, tone, leading, trailing, children, isLocked, onPress } = props;
   const { isLargeText } = useTheme();
+  const showsIcon = isLocked || (onPress !== undefined && !isLargeText);
   const content = (
     <>
       {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
@@ -41,11 +42,8 @@ export function ListRow(props: ListRowProps) {
         {subtitle ? <Caption>{subtitle}</Caption> : null}
         {children && <View style={styles.detail}>{children}</View>}
       </Column>
-      {trailing}
-      {!trailing && isLocked && <Icon icon={Lock} color="onSurfaceVariant" />}
-      {!trailing && !isLocked && onPress && !isLargeText && (
-        <Icon icon={ChevronRight} color="onSurfaceVariant" />
-      )}
+      {trailing ??
+        (showsIcon && <Icon icon={isLocked ? Lock : ChevronRight} color="onSurfaceVariant" />)}
     </>
   );
   const rowStyle = [styles.row, !isLargeText && styles.horizontal];

@@ -1,10 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { nameSchema } from '@/shared/utils/savedItems';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { TextField } from './TextField';
+
+/** Android ignores a keyboard request made before the dialog's window has focus. */
+const FOCUS_DELAY_MS = 250;
 
 interface NameDialogProps {
   title: string;
@@ -17,7 +21,13 @@ interface NameDialogProps {
 export function NameDialog({ title, initialName, onSave, onClose }: NameDialogProps) {
   const [name, setName] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const result = nameSchema.safeParse(name);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function submitName() {
     setHasSubmitted(true);
@@ -29,7 +39,7 @@ export function NameDialog({ title, initialName, onSave, onClose }: NameDialogPr
   return (
     <Dialog title={title} onClose={onClose}>
       <TextField
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         label="Name"
         value={name}

@@ -1,9 +1,22 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useId, type PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { create } from 'zustand';
 
 import { createStyleHook } from '@/shared/theme';
+
+/** The length of a modal's fade-out, during which iOS cannot present another. */
+const DISMISS_DURATION_MS = 320;
+
+export const useOpenOverlayIds = create<string[]>(() => []);
+
+function registerOverlay(overlayId: string): () => void {
+  useOpenOverlayIds.setState((ids) => [...ids, overlayId], true);
+  const unregisterOverlay = () =>
+    useOpenOverlayIds.setState((ids) => ids.filter((id) => id !== overlayId), true);
+  return () => void setTimeout(unregisterOverlay, DISMISS_DURATION_MS);
+}
 
 /**
  * A native modal over a scrim. The platform keeps the screen reader's focus inside it and routes
@@ -12,6 +25,8 @@ import { createStyleHook } from '@/shared/theme';
 export function Overlay({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const overlayId = useId();
+  useEffect(() => registerOverlay(overlayId), [overlayId]);
   return (
     <Modal
       transparent

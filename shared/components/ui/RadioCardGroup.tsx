@@ -32,7 +32,7 @@ export function RadioCardGroup<Value>({
     <Column gap="sm" role="radiogroup" aria-label={label}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
-        const unselectedIcon = choice.isLocked ? Lock : Circle;
+        const radioIcon = isSelected ? CircleCheck : Circle;
         return (
           <PressableCard
             key={choice.label}
@@ -50,7 +50,7 @@ export function RadioCardGroup<Value>({
             style={[styles.card, isSelected && styles.selectedCard]}
           >
             <Icon
-              icon={isSelected ? CircleCheck : unselectedIcon}
+              icon={choice.isLocked ? Lock : radioIcon}
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
               size={22}
             />

@@ -68,7 +68,8 @@ export function Screen({
             <Heading maxScale={1.2} numberOfLines={2} style={styles.title}>
               {title}
             </Heading>
-            {headerRight}
+            {/* As a direct child of the row, a flexible control would take its whole width. */}
+            {headerRight && <View>{headerRight}</View>}
           </Row>
           {subheader}
         </Column>
@@ -122,7 +123,7 @@ export function Section({ title, description, action, children }: SectionProps) 
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { ...contentColumnStyle, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  title: { flex: 1, marginLeft: spacing.xs },
+  title: { flex: 1, minWidth: 0, marginLeft: spacing.xs },
   scrollContent: { ...contentColumnStyle, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xl },
   fixedContent: { ...contentColumnStyle, flex: 1, gap: spacing.md },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.outline },

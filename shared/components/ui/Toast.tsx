@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastProvider, { Toast } from 'toastify-react-native';
 
@@ -27,20 +27,29 @@ const TOAST_RENDERERS = {
 };
 
 export function ToastHost() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <ToastProvider
-      config={TOAST_RENDERERS}
-      useModal={false}
-      showProgressBar={false}
-      topOffset={insets.top + sizes.touchTarget + spacing.lg}
-    />
+    <View style={styles.host}>
+      <ToastProvider
+        config={TOAST_RENDERERS}
+        useModal={false}
+        showProgressBar={false}
+        topOffset={insets.top + spacing.sm}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  // A toast covers only the header's title, between its buttons, and so hides no control.
+  host: {
+    ...StyleSheet.absoluteFill,
+    marginHorizontal: sizes.touchTarget + spacing.lg + spacing.xs,
+    pointerEvents: 'box-none',
+  },
   toast: {
-    width: '90%',
+    width: '100%',
     maxWidth: 420,
     borderRadius: radii.control,
     borderWidth: 1,

@@ -7,6 +7,7 @@ export * from './Card';
 export * from './ChipGroup';
 export * from './ControlRow';
 export * from './Dialog';
+export * from './DialogHost';
 export * from './EmptyState';
 export * from './FactList';
 export * from './Icon';
