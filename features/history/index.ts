@@ -3,7 +3,6 @@ export * from './stores/bookmarkStore';
 export * from './stores/historyStore';
 export * from './types';
 export * from './utils/accuracy';
-export { decodeAnswerGroup } from './utils/answerGroups';
 export * from './utils/questionRecords';
 export * from './utils/score';
 export * from './utils/streak';

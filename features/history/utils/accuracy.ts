@@ -9,7 +9,7 @@ import {
 import { isInReviewBank, type QuestionRecords } from './questionRecords';
 import type { Score } from './score';
 
-export const MIN_WEAK_AREA_ANSWER_COUNT = 10;
+const MIN_WEAK_AREA_ANSWER_COUNT = 10;
 
 export interface DomainAccuracy {
   domain: Domain;

@@ -4,7 +4,7 @@ import type { Answer, AnswerGroup } from '../types';
 import { decodeAnswerGroup } from './answerGroups';
 
 /** Correct answers that release a missed question from the review bank. */
-export const REQUIRED_REVIEW_COUNT = 2;
+const REQUIRED_REVIEW_COUNT = 2;
 
 export interface QuestionRecord {
   answerCount: number;

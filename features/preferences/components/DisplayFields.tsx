@@ -1,14 +1,8 @@
-import {
-  AppText,
-  Column,
-  ControlRow,
-  SegmentedControl,
-  Stepper,
-  type Choice,
-} from '@/shared/components/ui';
+import { Column, ControlRow, Stepper, type Choice } from '@/shared/components/ui';
 import { MAX_FONT_SCALE, type ThemeMode } from '@/shared/theme';
 
 import { updateSettings, useSetting } from '../stores/settingsStore';
+import { ChoiceField } from './ChoiceField';
 
 const THEME_CHOICES: Choice<ThemeMode>[] = [
   { value: 'system', label: 'System' },
@@ -19,15 +13,12 @@ const THEME_CHOICES: Choice<ThemeMode>[] = [
 export function DisplayFields() {
   return (
     <Column gap="lg">
-      <Column gap="sm">
-        <AppText variant="subtitle">Theme</AppText>
-        <SegmentedControl
-          label="Theme"
-          choices={THEME_CHOICES}
-          value={useSetting('themeMode')}
-          onChange={(themeMode) => updateSettings({ themeMode })}
-        />
-      </Column>
+      <ChoiceField
+        label="Theme"
+        choices={THEME_CHOICES}
+        value={useSetting('themeMode')}
+        onChange={(themeMode) => updateSettings({ themeMode })}
+      />
       <ControlRow title="Text size">
         <Stepper
           label="text size"

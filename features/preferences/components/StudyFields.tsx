@@ -1,14 +1,8 @@
-import {
-  AppText,
-  Column,
-  ControlRow,
-  SegmentedControl,
-  Stepper,
-  type Choice,
-} from '@/shared/components/ui';
+import { Column, ControlRow, Stepper, type Choice } from '@/shared/components/ui';
 
 import { updateSettings, useSetting } from '../stores/settingsStore';
 import { DAILY_LIMIT_RANGE, type Units } from '../types';
+import { ChoiceField } from './ChoiceField';
 
 const UNIT_CHOICES: Choice<Units>[] = [
   { value: 'metric', label: 'Metric (°C, mL)' },
@@ -22,15 +16,12 @@ function formatHour(hour: number): string {
 export function StudyFields() {
   return (
     <Column gap="lg">
-      <Column gap="sm">
-        <AppText variant="subtitle">Units</AppText>
-        <SegmentedControl
-          label="Units"
-          choices={UNIT_CHOICES}
-          value={useSetting('units')}
-          onChange={(units) => updateSettings({ units })}
-        />
-      </Column>
+      <ChoiceField
+        label="Units"
+        choices={UNIT_CHOICES}
+        value={useSetting('units')}
+        onChange={(units) => updateSettings({ units })}
+      />
       <ControlRow title="Day starts at" description="Work nights? Pick an hour when you sleep.">
         <Stepper
           label="day start hour"

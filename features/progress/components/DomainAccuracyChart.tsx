@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { G, Line, Rect, Text } from 'react-native-svg';
 
@@ -10,11 +9,11 @@ import {
   type DomainAccuracy,
   type Score,
 } from '@/features/history';
-import { Caption, Card, Column, Heading } from '@/shared/components/ui';
 import { fontFamilies, useTheme } from '@/shared/theme';
 import { formatInteger } from '@/shared/utils/formatCount';
 
 import { useChartLayout } from '../hooks/useChartLayout';
+import { ChartCard } from './ChartCard';
 
 const AXIS_LABELS: Record<DomainId, string> = {
   decontamination: 'Cleaning',
@@ -87,31 +86,27 @@ export function DomainAccuracyChart({ accuracies }: { accuracies: readonly Domai
   // BarChart has no reference line, so it lays out full-scale tracks that AccuracyBar fills.
   const rows = accuracies.map(({ domain }) => ({ label: AXIS_LABELS[domain.id], scale: 100 }));
   return (
-    <Card>
-      <Column>
-        <Heading>Accuracy by domain</Heading>
-        <Caption>The dashed line is the {PASSING_PERCENT}% practice target.</Caption>
-      </Column>
-      <View accessible role="img" aria-label={`Bar chart. ${description}`}>
-        <View aria-hidden>
-          <BarChart
-            {...chartLayout}
-            data={rows}
-            xKey="label"
-            yKey="scale"
-            height={310}
-            orientation="horizontal"
-            labelStrategy="show"
-            barWidthRatio={1}
-            yTickCount={3}
-            showHorizontalGridLines={false}
-            renderBar={({ bar }) => {
-              const accuracy = accuracies[bar.dataIndex];
-              return accuracy && <AccuracyBar track={bar} score={accuracy.score} />;
-            }}
-          />
-        </View>
-      </View>
-    </Card>
+    <ChartCard
+      title="Accuracy by domain"
+      caption={`The dashed line is the ${PASSING_PERCENT}% practice target.`}
+      textEquivalent={`Bar chart. ${description}`}
+    >
+      <BarChart
+        {...chartLayout}
+        data={rows}
+        xKey="label"
+        yKey="scale"
+        height={310}
+        orientation="horizontal"
+        labelStrategy="show"
+        barWidthRatio={1}
+        yTickCount={3}
+        showHorizontalGridLines={false}
+        renderBar={({ bar }) => {
+          const accuracy = accuracies[bar.dataIndex];
+          return accuracy && <AccuracyBar track={bar} score={accuracy.score} />;
+        }}
+      />
+    </ChartCard>
   );
 }

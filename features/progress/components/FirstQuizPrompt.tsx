@@ -1,7 +1,8 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 
-import { createQuickQuizRequest, openSession } from '@/features/sessions';
 import { EmptyState } from '@/shared/components/ui';
+
+import { QUICK_QUIZ_ACTION } from '../quickQuizAction';
 
 export function FirstQuizPrompt() {
   return (
@@ -9,7 +10,7 @@ export function FirstQuizPrompt() {
       icon={ChartColumn}
       title="Take your first quiz"
       message="Your accuracy, mock exam scores and history will show up here."
-      action={{ label: 'Start a Quick Quiz', onPress: () => openSession(createQuickQuizRequest) }}
+      action={QUICK_QUIZ_ACTION}
     />
   );
 }

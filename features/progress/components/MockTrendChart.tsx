@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 
@@ -12,11 +11,12 @@ import {
 } from '@/features/history';
 import { MOCK_QUESTION_COUNTS } from '@/features/sessions';
 import { canStartMockExam, useAccess } from '@/features/subscription';
-import { Caption, Card, Column, Heading, ListCard } from '@/shared/components/ui';
+import { ListCard } from '@/shared/components/ui';
 import { useTheme } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/calendar';
 
 import { useChartLayout } from '../hooks/useChartLayout';
+import { ChartCard } from './ChartCard';
 
 const MAX_POINT_COUNT = 12;
 
@@ -56,43 +56,38 @@ export function MockTrendChart({ sessions }: { sessions: readonly Session[] }) {
         `${date}${isShortForm ? ', short form' : ''}: ${percent}%`,
     )
     .join('. ');
-  const hasShortForm = points.some(({ isShortForm }) => isShortForm);
+  const legend = points.some(({ isShortForm }) => isShortForm)
+    ? ' Hollow dots are short forms.'
+    : '';
   return (
-    <Card>
-      <Column>
-        <Heading>Mock exam trend</Heading>
-        <Caption>
-          Latest {latestPoint.percent}%, against the dashed {PASSING_PERCENT}% target.
-          {hasShortForm && ' Hollow dots are short forms.'}
-        </Caption>
-      </Column>
-      <View accessible role="img" aria-label={`Line chart. ${description}`}>
-        <View aria-hidden>
-          <LineChart
-            {...chartLayout}
-            data={points}
-            xKey="sessionId"
-            yKey="percent"
-            height={200}
-            curve="linear"
-            showHorizontalGridLines
-            formatXLabel={(_sessionId, index) => points[index]?.date ?? ''}
-            referenceLines={[
-              { y: PASSING_PERCENT, color: colors.onSurfaceVariant, strokeDasharray: [4, 4] },
-            ]}
-            renderDot={({ x, y, dataIndex }) => (
-              <Circle
-                cx={x}
-                cy={y}
-                r={4.5}
-                stroke={colors.primary}
-                strokeWidth={2}
-                fill={points[dataIndex]?.isShortForm ? colors.surface : colors.primary}
-              />
-            )}
+    <ChartCard
+      title="Mock exam trend"
+      caption={`Latest ${latestPoint.percent}%, against the dashed ${PASSING_PERCENT}% target.${legend}`}
+      textEquivalent={`Line chart. ${description}`}
+    >
+      <LineChart
+        {...chartLayout}
+        data={points}
+        xKey="sessionId"
+        yKey="percent"
+        height={200}
+        curve="linear"
+        showHorizontalGridLines
+        formatXLabel={(_sessionId, index) => points[index]?.date ?? ''}
+        referenceLines={[
+          { y: PASSING_PERCENT, color: colors.onSurfaceVariant, strokeDasharray: [4, 4] },
+        ]}
+        renderDot={({ x, y, dataIndex }) => (
+          <Circle
+            cx={x}
+            cy={y}
+            r={4.5}
+            stroke={colors.primary}
+            strokeWidth={2}
+            fill={points[dataIndex]?.isShortForm ? colors.surface : colors.primary}
           />
-        </View>
-      </View>
-    </Card>
+        )}
+      />
+    </ChartCard>
   );
 }

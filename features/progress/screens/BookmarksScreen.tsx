@@ -1,10 +1,10 @@
 import Star from 'lucide-react-native/icons/star';
 
-import { createQuickQuizRequest, openSession } from '@/features/sessions';
 import { EmptyState } from '@/shared/components/ui';
 
 import { SavedQuestionsScreen } from '../components/SavedQuestionsScreen';
 import { useBookmarkedQuestions } from '../hooks/useBookmarkedQuestions';
+import { QUICK_QUIZ_ACTION } from '../quickQuizAction';
 
 export function BookmarksScreen() {
   return (
@@ -17,10 +17,7 @@ export function BookmarksScreen() {
           tone="warning"
           title="No bookmarks yet"
           message="Tap the star on any question to keep it here."
-          action={{
-            label: 'Start a Quick Quiz',
-            onPress: () => openSession(createQuickQuizRequest),
-          }}
+          action={QUICK_QUIZ_ACTION}
         />
       }
     />

@@ -1,10 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { getReviewBank } from '@/features/history';
-import { createQuickQuizRequest, openSession, useStatistics } from '@/features/sessions';
+import { useStatistics } from '@/features/sessions';
 import { EmptyState } from '@/shared/components/ui';
 
 import { SavedQuestionsScreen } from '../components/SavedQuestionsScreen';
+import { QUICK_QUIZ_ACTION } from '../quickQuizAction';
 
 export function ReviewBankScreen() {
   const { records } = useStatistics();
@@ -23,10 +24,7 @@ export function ReviewBankScreen() {
           tone="success"
           title="Nothing to review"
           message="A question you miss waits here until you get it right twice."
-          action={{
-            label: 'Start a Quick Quiz',
-            onPress: () => openSession(createQuickQuizRequest),
-          }}
+          action={QUICK_QUIZ_ACTION}
         />
       }
     />
