@@ -7,7 +7,7 @@ export * from './geometry/primitives';
 export * from './geometry/shape';
 export * from './geometry/sweeps';
 export * from './geometry/transforms';
-export type { Axis, Point, Vector } from './geometry/vector';
+export type { Point } from './geometry/vector';
 export type { DetailView, InstrumentFamily, InstrumentModel, View } from './model';
 export * from './parts/hinge';
 export * from './parts/ring-clamp';

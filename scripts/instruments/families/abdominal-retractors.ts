@@ -3,10 +3,10 @@ import {
   createPlate,
   createRibbon,
   createTube,
-  mirrorPair,
-  rotate,
-  translate,
-  unite,
+  createMirroredPair,
+  rotateShape,
+  translateShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -36,7 +36,7 @@ function createRichardson(): InstrumentModel {
     ],
   });
   return {
-    shape: unite([createGripHandle(), unite([shaft, blade], 1.5)]),
+    shape: uniteShapes([createGripHandle(), uniteShapes([shaft, blade], 1.5)]),
     view: RETRACTOR_VIEW,
     wideDetail: { target: { x: 215, z: -20 }, width: 165, view: BLADE_FACE_VIEW },
     closeDetail: { target: { x: 230, z: -21 }, width: 112, view: 'tip' },
@@ -118,7 +118,7 @@ function createHeartTip(): Shape {
     thickness: 2,
     outline: [...halfOutline, { x: 44, y: 0 }, ...mirroredOutline],
   });
-  return unite([plate, mirrorPair(rim, 'y')], 0.6);
+  return uniteShapes([plate, createMirroredPair(rim, 'y')], 0.6);
 }
 
 /** A long curved blade that ends in a heart-shaped tip. */
@@ -137,9 +137,9 @@ function createHarrington(): InstrumentModel {
       { x: bladeX, z: tipRootZ },
     ],
   });
-  const tip = translate(rotate(createHeartTip(), 'y', 90), { x: bladeX, z: tipRootZ });
+  const tip = translateShape(rotateShape(createHeartTip(), 'y', 90), { x: bladeX, z: tipRootZ });
   return {
-    shape: unite([createGripHandle(), blade, tip]),
+    shape: uniteShapes([createGripHandle(), blade, tip]),
     view: { tilt: 58, yaw: 32 },
     wideDetail: { target: { x: 292, z: -46 }, width: 280, view: { tilt: 76, yaw: 58 } },
     closeDetail: { target: { x: bladeX, z: -68 }, width: 125, view: { tilt: 62, yaw: -76 } },

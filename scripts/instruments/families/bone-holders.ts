@@ -1,5 +1,5 @@
 import {
-  bend,
+  bendShape,
   createBox,
   createCustomJawClamp,
   createCylinder,
@@ -10,15 +10,15 @@ import {
   createSphere,
   createTransversePattern,
   createTube,
-  engrave,
+  engraveShape,
   evaluateTriangleWave,
   getJawRoot,
-  mirror,
-  mirrorPair,
-  rotate,
+  mirrorShape,
+  createMirroredPair,
+  rotateShape,
   smoothMax,
-  translate,
-  unite,
+  translateShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -35,7 +35,7 @@ function createThreadedRod({
   radius: number;
 }): Shape {
   const rod = createCylinder({ from: { x: startX }, to: { x: endX }, radius });
-  return engrave(rod, {
+  return engraveShape(rod, {
     pattern: createTransversePattern({ pitch: radius * 0.55, depth: radius * 0.2 }),
     startX,
     endX,
@@ -55,9 +55,9 @@ function createBoneHook(): InstrumentModel {
       { x: hookStartX + arcLength + 6, radius: 0.2 },
     ],
   });
-  const hook = bend(rod, { startX: hookStartX, length: arcLength, degrees: 170, toward: 'y' });
+  const hook = bendShape(rod, { startX: hookStartX, length: arcLength, degrees: 170, toward: 'y' });
   return {
-    shape: unite([createHollowHandle({ length: 100, radius: 11 }), hook], 0.8),
+    shape: uniteShapes([createHollowHandle({ length: 100, radius: 11 }), hook], 0.8),
     wideDetail: { target: 'tip', width: 80, view: 'top' },
     closeDetail: { target: 'tip', width: 52, view: 'tip' },
   };
@@ -87,8 +87,8 @@ function createLowman(): InstrumentModel {
             0.1,
           ),
   });
-  const slidingProngs = mirrorPair(
-    translate(mirror(prong, 'x'), { x: slideX + 10, z: prongOffset }),
+  const slidingProngs = createMirroredPair(
+    translateShape(mirrorShape(prong, 'x'), { x: slideX + 10, z: prongOffset }),
     'z',
   );
   const slide = createBox({
@@ -128,16 +128,16 @@ function createLowman(): InstrumentModel {
   });
   const screw = createThreadedRod({ startX: 0, endX: 40, radius: 3.8 });
   return {
-    shape: unite(
+    shape: uniteShapes(
       [
         screw,
         nut,
-        mirrorPair(wing, 'y'),
+        createMirroredPair(wing, 'y'),
         sleeve,
         shaft,
         slide,
         slidingProngs,
-        translate(prong, { x: fixedX }),
+        translateShape(prong, { x: fixedX }),
       ],
       0.5,
     ),
@@ -169,20 +169,23 @@ function createReductionForceps(): InstrumentModel {
     hasRatchet: false,
     createJaw: () => jaw,
   });
-  const nut = engrave(createCylinder({ from: { x: 12 }, to: { x: 18 }, radius: 6 }), {
+  const nut = engraveShape(createCylinder({ from: { x: 12 }, to: { x: 18 }, radius: 6 }), {
     pattern: createLongitudinalPattern({ pitch: 1.6, depth: 0.5 }),
     startX: 12,
     endX: 18,
     across: 'around',
   });
-  const lock = unite([
+  const lock = uniteShapes([
     createThreadedRod({ startX: -10, endX: 34, radius: 1.8 }),
     nut,
     createSphere({ radius: 3.2, center: { x: -9 } }),
   ]);
   const lockX = -74;
   return {
-    shape: unite([clamp.open(6), translate(rotate(lock, 'z', 90), { x: lockX })]),
+    shape: uniteShapes([
+      clamp.createOpenShape(6),
+      translateShape(rotateShape(lock, 'z', 90), { x: lockX }),
+    ]),
     wideDetail: { target: 'tip', width: 105, view: 'overview' },
     closeDetail: { target: { x: lockX, y: 11 }, width: 80, view: 'overview' },
   };

@@ -1,12 +1,12 @@
 import {
-  bend,
+  bendShape,
   createCylinder,
   createPlate,
   createRibbon,
   evaluateTriangleWave,
   smoothMax,
-  subtract,
-  unite,
+  subtractShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
 } from '../modeling';
@@ -64,8 +64,8 @@ function createHohmann(): InstrumentModel {
     { x: 38, radius: 6.5 },
     { x: 58, radius: 5.5 },
   ].map(({ x, radius }) => createCylinder({ from: { x, z: -4 }, to: { x, z: 4 }, radius }));
-  const shape = bend(
-    subtract(plate, unite(holes), 0.8),
+  const shape = bendShape(
+    subtractShape(plate, uniteShapes(holes), 0.8),
     { startX: 160, length: 60, degrees: -32 },
     { startX: 228, length: 22, degrees: 50 },
   );
@@ -93,13 +93,13 @@ function createBennett(): InstrumentModel {
     edgeRadius: 1.4,
     outline: [...halfOutline, ...mirroredOutline],
   });
-  const blade = bend(
+  const blade = bendShape(
     plate,
     { startX: 176, length: 60, degrees: -62 },
     { startX: 244, length: 28, degrees: 85 },
   );
   return {
-    shape: unite([createGripHandle(), blade]),
+    shape: uniteShapes([createGripHandle(), blade]),
     view: { tilt: 42, yaw: 4 },
     wideDetail: { target: { x: 205, z: -20 }, width: 180, view: { tilt: 22, yaw: -10 } },
     closeDetail: { target: { x: 208, z: -22 }, width: 125, view: { tilt: 70, yaw: 18 } },

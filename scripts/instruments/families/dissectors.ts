@@ -1,12 +1,12 @@
 import {
-  bend,
+  bendShape,
   createCup,
   createLathe,
   createLoft,
   createRibbon,
   createTube,
-  mirror,
-  unite,
+  mirrorShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -16,7 +16,7 @@ import { createKnurledHandle, cutHexagonalFlats } from '../parts/rod-handle';
 /** Shows one end in each panel. `rearEnd` is modelled along +x and mirrored. */
 function createDoubleEndedModel(handle: Shape, frontEnd: Shape, rearEnd: Shape): InstrumentModel {
   return {
-    shape: unite([handle, frontEnd, mirror(rearEnd, 'x')], 0.4),
+    shape: uniteShapes([handle, frontEnd, mirrorShape(rearEnd, 'x')], 0.4),
     view: { tilt: 40, yaw: 0 },
     wideDetail: { target: 'tip', width: 46, view: { tilt: 44, yaw: 0 } },
     closeDetail: { target: 'handle', width: 32, view: { tilt: 44, yaw: 0 } },
@@ -50,20 +50,20 @@ function createSpatula({
 /** Both ends are narrow, gently curved spatulas. */
 function createFreer(): InstrumentModel {
   const halfLength = 90;
-  const blade = bend(createSpatula({ startX: 32, endX: halfLength, width: 4.8 }), {
+  const blade = bendShape(createSpatula({ startX: 32, endX: halfLength, width: 4.8 }), {
     startX: halfLength - 20,
     length: 20,
     degrees: 22,
   });
   const handle = createKnurledHandle({ startX: -36, endX: 36, radius: 3.2, neckRadius: 1.7 });
-  return createDoubleEndedModel(handle, blade, mirror(blade, 'z'));
+  return createDoubleEndedModel(handle, blade, mirrorShape(blade, 'z'));
 }
 
 /** One end is a round cup and the other a broad, curved blade. */
 function createPenfieldOne(): InstrumentModel {
   const halfLength = 92;
   const cupDiameter = 7;
-  const cupEnd = unite(
+  const cupEnd = uniteShapes(
     [
       createTube({
         path: [
@@ -109,7 +109,7 @@ function createSingleEndedModel(workingEnd: Shape): InstrumentModel {
     ],
   });
   return {
-    shape: unite([cutHexagonalFlats(handle, 6.3), workingEnd], 0.4),
+    shape: uniteShapes([cutHexagonalFlats(handle, 6.3), workingEnd], 0.4),
     wideDetail: { target: 'tip', width: 40, view: 'overview' },
     closeDetail: { target: 'tip', width: 24, view: 'tip' },
   };
@@ -119,7 +119,7 @@ function createSingleEndedModel(workingEnd: Shape): InstrumentModel {
 function createPenfieldFour(): InstrumentModel {
   const length = 215;
   return createSingleEndedModel(
-    bend(createSpatula({ startX: 112, endX: length, width: 3.6 }), {
+    bendShape(createSpatula({ startX: 112, endX: length, width: 3.6 }), {
       startX: length - 16,
       length: 16,
       degrees: 16,
@@ -169,8 +169,8 @@ function createWoodson(): InstrumentModel {
   const handle = createKnurledHandle({ startX: -34, endX: 34, radius: 3.2, neckRadius: 1.7 });
   const model = createDoubleEndedModel(
     handle,
-    bend(separator, tipBend),
-    bend(packer, { ...tipBend, degrees: -50 }),
+    bendShape(separator, tipBend),
+    bendShape(packer, { ...tipBend, degrees: -50 }),
   );
   return {
     ...model,

@@ -2,11 +2,11 @@ import {
   createBox,
   createLoft,
   createRibbon,
-  mirror,
-  mirrorPair,
-  rotate,
-  translate,
-  unite,
+  mirrorShape,
+  createMirroredPair,
+  rotateShape,
+  translateShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -39,9 +39,9 @@ function createArmyNavy(): InstrumentModel {
       { x: 66, y: 2.8 },
     ],
   });
-  const ends = [createEnd(43), mirror(createEnd(26), 'x')];
+  const ends = [createEnd(43), mirrorShape(createEnd(26), 'x')];
   return {
-    shape: unite([mirrorPair(handleSide, 'y'), ...ends]),
+    shape: uniteShapes([createMirroredPair(handleSide, 'y'), ...ends]),
     view: RETRACTOR_VIEW,
     wideDetail: { target: { x: 80, z: -19 }, width: 140, view: BLADE_FACE_VIEW },
     closeDetail: { target: { x: -94, z: -10 }, width: 75, view: { tilt: 68, yaw: -42 } },
@@ -65,10 +65,10 @@ function createGoelet(): InstrumentModel {
         { x: 80, z: -depth, camber: 3 },
       ],
     });
-  const ends = [createEnd(38, 32), mirror(createEnd(31, 26), 'x')];
+  const ends = [createEnd(38, 32), mirrorShape(createEnd(31, 26), 'x')];
   const center = createBox({ size: { x: 6, y: 15, z: 2.4 }, edgeRadius: 0.84 });
   return {
-    shape: unite([...ends, center]),
+    shape: uniteShapes([...ends, center]),
     view: RETRACTOR_VIEW,
     wideDetail: { target: { x: 70, z: -14 }, width: 140, view: BLADE_FACE_VIEW },
     closeDetail: { target: { x: 82, z: -15 }, width: 92, view: 'tip' },
@@ -144,9 +144,9 @@ function createSenn(): InstrumentModel {
       { x: 3, z: -9, radius: 0.2 },
     ],
   });
-  const blade = rotate(createSmallBlade(80, 6.5, 19), 'y', 180);
+  const blade = rotateShape(createSmallBlade(80, 6.5, 19), 'y', 180);
   return {
-    shape: unite([createSlenderHandle(63, 8), translate(rake, { x: 60 }), blade]),
+    shape: uniteShapes([createSlenderHandle(63, 8), translateShape(rake, { x: 60 }), blade]),
     view: RETRACTOR_VIEW,
     wideDetail: { target: { x: 69, z: -4 }, width: 52, view: { tilt: 52, yaw: 22 } },
     closeDetail: { target: { x: -74, z: 8 }, width: 46, view: { tilt: 62, yaw: 40 } },
@@ -156,9 +156,9 @@ function createSenn(): InstrumentModel {
 /** Two narrow flat blades that face opposite ways. */
 function createRagnell(): InstrumentModel {
   const largeBlade = createSmallBlade(75, 5.5, 15);
-  const smallBlade = rotate(createSmallBlade(75, 3.4, 9), 'y', 180);
+  const smallBlade = rotateShape(createSmallBlade(75, 3.4, 9), 'y', 180);
   return {
-    shape: unite([createSlenderHandle(58, 7), largeBlade, smallBlade]),
+    shape: uniteShapes([createSlenderHandle(58, 7), largeBlade, smallBlade]),
     view: RETRACTOR_VIEW,
     wideDetail: { target: { x: 66, z: -6.5 }, width: 52, view: BLADE_FACE_VIEW },
     closeDetail: { target: { x: -68, z: 5 }, width: 46, view: { tilt: 62, yaw: 40 } },

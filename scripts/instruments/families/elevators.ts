@@ -1,17 +1,17 @@
 import {
-  bend,
+  bendShape,
   createCrossHatchPattern,
   createCup,
   createEllipsoid,
   createLathe,
   createRibbon,
   createTube,
-  engrave,
-  hollow,
-  paint,
+  engraveShape,
+  hollowShape,
+  paintShape,
   smoothMax,
-  trim,
-  unite,
+  trimShape,
+  uniteShapes,
   type DetailView,
   type InstrumentFamily,
   type InstrumentModel,
@@ -48,7 +48,7 @@ function createKey(): InstrumentModel {
       smoothMax(distance, normal + halfThickness - 0.2 - fromEnd * 0.4, 0.05),
   });
   return {
-    shape: unite([cutHexagonalFlats(handle, 11.8), blade], 0.6),
+    shape: uniteShapes([cutHexagonalFlats(handle, 11.8), blade], 0.6),
     ...BLADE_DETAILS,
     closeDetail: { target: 'tip', width: 46, view: { tilt: 76, yaw: -10 } },
   };
@@ -64,7 +64,7 @@ function createCobb(): InstrumentModel {
       { x: 150, radius: 4.4 },
     ],
   });
-  const grip = engrave(handle, {
+  const grip = engraveShape(handle, {
     pattern: createCrossHatchPattern({ pitch: 3, depth: 0.4 }),
     startX: 10,
     endX: 126,
@@ -77,15 +77,15 @@ function createCobb(): InstrumentModel {
     ],
   });
   const paddle = createEllipsoid({ size: { x: 29, y: 19, z: 7 }, center: { x: length - 14.5 } });
-  const blade = trim(
-    unite([shaft, paddle], 3),
+  const blade = trimShape(
+    uniteShapes([shaft, paddle], 3),
     (x, _y, z) => (z - Math.max(length - 22 - x, 0) ** 2 * 0.02) * 0.6,
   );
   return {
-    shape: unite(
+    shape: uniteShapes(
       [
-        hollow(grip, 1.6),
-        paint(bend(blade, { startX: length - 22, length: 22, degrees: 10 }), 'satin'),
+        hollowShape(grip, 1.6),
+        paintShape(bendShape(blade, { startX: length - 22, length: 22, degrees: 10 }), 'satin'),
       ],
       0.6,
     ),
@@ -104,7 +104,7 @@ function createBrun(): InstrumentModel {
     ],
   });
   return {
-    shape: unite(
+    shape: uniteShapes(
       [
         createHollowHandle({ length: 100, radius: 11.5 }),
         shaft,

@@ -1,5 +1,5 @@
 import {
-  bend,
+  bendShape,
   createCylinder,
   createEllipsoid,
   createLoop,
@@ -9,17 +9,17 @@ import {
   createShape,
   createTransversePattern,
   createTube,
-  engrave,
-  mirror,
-  mirrorPair,
-  paint,
-  rotate,
+  engraveShape,
+  mirrorShape,
+  createMirroredPair,
+  paintShape,
+  rotateShape,
   smoothMax,
   smoothStep,
-  subtract,
-  translate,
-  trim,
-  unite,
+  subtractShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -63,12 +63,12 @@ function createVienna(): InstrumentModel {
     flareLength: 20,
     wall: 0.8,
   });
-  const halfCone = trim(
+  const halfCone = trimShape(
     cone,
     (x, y) => 0.6 + Math.max(x - bladeLength + 9, 0) ** 2 * 0.025 - y,
     0.4,
   );
-  const blade = translate(rotate(halfCone, 'y', -62), { x: 32, y: 2.4, z: -3 });
+  const blade = translateShape(rotateShape(halfCone, 'y', -62), { x: 32, y: 2.4, z: -3 });
   const arm = createRibbon({
     widthAxis: 'z',
     path: [
@@ -79,11 +79,11 @@ function createVienna(): InstrumentModel {
       { x: 32, y: 11.8, width: 4.4, thickness: 1 },
     ],
   });
-  const handle = mirror(createPlierHandle({ length: 100, spread: 20, thickness: 6.5 }), 'y');
+  const handle = mirrorShape(createPlierHandle({ length: 100, spread: 20, thickness: 6.5 }), 'y');
   const joint = createCylinder({ from: { z: -3.7 }, to: { z: 3.7 }, radius: 6.5, edgeRadius: 0.8 });
   return {
-    shape: unite([
-      mirrorPair(unite([handle, arm, blade], 0.6), 'y'),
+    shape: uniteShapes([
+      createMirroredPair(uniteShapes([handle, arm, blade], 0.6), 'y'),
       joint,
       createScrew({ radius: 3, height: 9.6 }),
     ]),
@@ -103,9 +103,9 @@ function createEarSpeculum(): InstrumentModel {
     flareLength: 23,
     wall: 0.5,
   });
-  const rim = rotate(createLoop({ length: 28, width: 28, wireWidth: 1.8 }), 'y', 90);
+  const rim = rotateShape(createLoop({ length: 28, width: 28, wireWidth: 1.8 }), 'y', 90);
   return {
-    shape: unite([funnel, translate(rim, { x: 1 })]),
+    shape: uniteShapes([funnel, translateShape(rim, { x: 1 })]),
     view: { tilt: 70, yaw: 22 },
     wideDetail: { target: { x: 12 }, width: 82, view: { tilt: 80, yaw: 66 } },
     closeDetail: { target: { x: 16 }, width: 58, view: { tilt: 72, yaw: -48 } },
@@ -124,7 +124,7 @@ function createAdenoidCurette(): InstrumentModel {
     { x: frameStartX + 14 + inset, y: 8.5 - inset, cornerRadius: 14 },
   ];
   const bladeEdgeX = frameEndX - 6;
-  const frame = subtract(
+  const frame = subtractShape(
     createPlate({
       outline: createOutline(0, frameEndX),
       thickness: 2.8,
@@ -134,7 +134,7 @@ function createAdenoidCurette(): InstrumentModel {
     createPlate({ outline: createOutline(2, bladeEdgeX), thickness: 8, cornerRadius: 0.6 }),
     0.4,
   );
-  const sharpenedFrame = trim(frame, (x, y, z) =>
+  const sharpenedFrame = trimShape(frame, (x, y, z) =>
     Math.min((z + 1.2 - (x - bladeEdgeX) * 0.5) * 0.85, 7.4 - Math.abs(y), x - bladeEdgeX + 1),
   );
   const shaft = createTube({
@@ -143,13 +143,13 @@ function createAdenoidCurette(): InstrumentModel {
       { x: frameStartX + 3, radius: 2 },
     ],
   });
-  const head = bend(
-    unite([shaft, sharpenedFrame], 1),
+  const head = bendShape(
+    uniteShapes([shaft, sharpenedFrame], 1),
     { startX: 168, length: 16, degrees: -16 },
     { startX: 196, length: 26, degrees: 80 },
   );
   return {
-    shape: unite([createHollowHandle({ length: 100, radius: 10 }), head], 0.8),
+    shape: uniteShapes([createHollowHandle({ length: 100, radius: 10 }), head], 0.8),
     view: { tilt: 34, yaw: 0 },
     wideDetail: { target: 'tip', width: 74, view: { tilt: 44, yaw: 14 } },
     closeDetail: { target: { x: 210, z: -1 }, width: 50, view: { tilt: 46, yaw: 62 } },
@@ -181,19 +181,19 @@ function createWeder(): InstrumentModel {
       { x: 0, y: 9, cornerRadius: 8 },
     ],
   });
-  const ridged = engrave(blank, {
+  const ridged = engraveShape(blank, {
     pattern: createTransversePattern({ pitch: 2.6, depth: 0.45 }),
     startX: bladeStartX + 6,
     endX: bladeEndX - 3,
   });
-  const fenestrations = unite(
+  const fenestrations = uniteShapes(
     [{ x: bladeStartX + 17, y: -8 }, { x: bladeStartX + 17, y: 8 }, { x: bladeStartX + 35 }].map(
       (center) => createEllipsoid({ size: { x: 14, y: 7, z: 14 }, center }),
     ),
   );
-  const unbentShape = paint(subtract(ridged, fenestrations, 0.5), 'satin');
+  const unbentShape = paintShape(subtractShape(ridged, fenestrations, 0.5), 'satin');
   return {
-    shape: bend(unbentShape, { startX: 118, length: 26, degrees: 78 }),
+    shape: bendShape(unbentShape, { startX: 118, length: 26, degrees: 78 }),
     view: { tilt: 54, yaw: 24 },
     wideDetail: { shape: unbentShape, target: 'tip', width: 104, view: 'overview' },
     closeDetail: { target: { x: 138, z: 36 }, width: 125, view: { tilt: 76, yaw: 40 } },

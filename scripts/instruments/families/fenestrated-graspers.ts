@@ -9,11 +9,11 @@ import {
   createTransversePattern,
   getJawRoot,
   intersectSlabs,
-  repeat,
-  rotate,
+  repeatShape,
+  rotateShape,
   smoothMax,
   UNBOUNDED_SLAB,
-  unite,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -94,7 +94,10 @@ function createFoerster(): InstrumentModel {
   const gauge = 1.2;
   const ring = { tipX: jawLength, length: 24, width: 14, rimWidth: 3.1, thickness: 2.5 };
   const frame = createOvalFrame({ ...ring, pattern: createTransversePattern({ pitch: 1.2 }) });
-  const jaw = unite([createArm({ x: jawLength - ring.length + 1.6, y: 1.4 }, gauge), frame], 0.8);
+  const jaw = uniteShapes(
+    [createArm({ x: jawLength - ring.length + 1.6, y: 1.4 }, gauge), frame],
+    0.8,
+  );
   const clamp = createCustomJawClamp({ length: 242, jawLength, gauge, createJaw: () => jaw });
   return createJawModel(clamp, { closeDetail: { width: 42 } });
 }
@@ -104,7 +107,7 @@ function createRandall(): InstrumentModel {
   const jawLength = 104;
   const loop = { tipX: jawLength, length: 19, width: 7.6, rimWidth: 2, thickness: 2.4 };
   const frame = createOvalFrame({ ...loop, pattern: createTransversePattern({ pitch: 1 }) });
-  const jaw = unite([createArm({ x: jawLength - loop.length + 1.2, y: 1.3 }, 1), frame], 0.7);
+  const jaw = uniteShapes([createArm({ x: jawLength - loop.length + 1.2, y: 1.3 }, 1), frame], 0.7);
   const clamp = createCustomJawClamp({
     length: 242,
     jawLength,
@@ -126,7 +129,10 @@ function createPennington(): InstrumentModel {
   const triangle = { tipX: jawLength, length: 15, width: 13.5, rimWidth: 2.2, thickness: 2 };
   const pattern = createTransversePattern({ pitch: 0.85, depth: 0.35 });
   const frame = createTriangularFrame({ ...triangle, pattern });
-  const jaw = unite([createArm({ x: jawLength - triangle.length + 1.6, y: 1.1 }, 1), frame], 0.6);
+  const jaw = uniteShapes(
+    [createArm({ x: jawLength - triangle.length + 1.6, y: 1.1 }, 1), frame],
+    0.6,
+  );
   const clamp = createCustomJawClamp({ length: 152, jawLength, createJaw: () => jaw });
   return createJawModel(clamp, { wideDetail: { width: 46 }, closeDetail: { width: 36 } });
 }
@@ -142,14 +148,16 @@ function createDuval(): InstrumentModel {
     apex: { x: jawLength - 1.1, y: -1.3 },
     baseRadius: 0.85,
   });
-  const teeth = repeat(tooth, { count: 15, step: { z: toothPitch }, isCentered: true });
-  const frame = rotate(unite([createTriangularFrame(triangle), teeth]), 'z', -7, { x: jawLength });
+  const teeth = repeatShape(tooth, { count: 15, step: { z: toothPitch }, isCentered: true });
+  const frame = rotateShape(uniteShapes([createTriangularFrame(triangle), teeth]), 'z', -7, {
+    x: jawLength,
+  });
   const arm = createArm({ x: jawLength - triangle.length + 2, y: 4.2 }, gauge);
-  const jaw = unite([arm, frame], 0.6);
+  const jaw = uniteShapes([arm, frame], 0.6);
   const clamp = createCustomJawClamp({ length: 203, jawLength, gauge, createJaw: () => jaw });
   return createJawModel(clamp, {
     wideDetail: { width: 70, view: { tilt: 88, yaw: 42 } },
-    closeDetail: { shape: clamp.open(8), width: 54 },
+    closeDetail: { shape: clamp.createOpenShape(8), width: 54 },
   });
 }
 

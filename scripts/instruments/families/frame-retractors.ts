@@ -5,12 +5,12 @@ import {
   createRibbon,
   createTube,
   evaluateTriangleWave,
-  mirrorPair,
-  rotate,
-  subtract,
-  translate,
-  trim,
-  unite,
+  createMirroredPair,
+  rotateShape,
+  subtractShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -35,7 +35,7 @@ function createBalfourArm(): Shape {
       ],
     });
   const block = createBox({ size: { x: 18, y: 34, z: 11 }, center: { y: 4 }, edgeRadius: 2.5 });
-  return unite([arm, createWire(blade.nearY), createWire(blade.farY), block], 1);
+  return uniteShapes([arm, createWire(blade.nearY), createWire(blade.farY), block], 1);
 }
 
 function createBalfourCenterBlade(): Shape {
@@ -65,8 +65,8 @@ function createBalfourCenterBlade(): Shape {
     ],
   });
   const carriage = createBox({ size: { x: 26, y: 32, z: 11 }, center: { y: 4 }, edgeRadius: 2 });
-  const nut = translate(createWingNut(), { y: 4, z: 8 });
-  return unite([subtract(shank, slot), blade, carriage, nut]);
+  const nut = translateShape(createWingNut(), { y: 4, z: 8 });
+  return uniteShapes([subtractShape(shank, slot), blade, carriage, nut]);
 }
 
 /** Two wire side blades and a solid center blade on a pair of bars. */
@@ -81,9 +81,9 @@ function createBalfour(): InstrumentModel {
       ],
     }),
   );
-  const arms = mirrorPair(translate(createBalfourArm(), { x: armX }), 'x');
+  const arms = createMirroredPair(translateShape(createBalfourArm(), { x: armX }), 'x');
   return {
-    shape: unite([...bars, arms, createBalfourCenterBlade()]),
+    shape: uniteShapes([...bars, arms, createBalfourCenterBlade()]),
     view: { tilt: 64, yaw: 12 },
     wideDetail: { target: { y: -36, z: -14 }, width: 260, view: { tilt: 66, yaw: -48 } },
     closeDetail: { target: { x: armX, y: -122, z: -29 }, width: 140, view: { tilt: 70, yaw: -55 } },
@@ -114,21 +114,24 @@ function createFinochiettoArm(): Shape {
     edgeRadius: 6,
   });
   const block = createBox({ size: { x: 30, y: 28, z: 14 }, edgeRadius: 2.5 });
-  return unite([arm, translate(subtract(blade, opening, 0.8), { y: bladeY }), block], 1);
+  return uniteShapes(
+    [arm, translateShape(subtractShape(blade, opening, 0.8), { y: bladeY }), block],
+    1,
+  );
 }
 
 /** Two heavy blades spread by a hand crank along a toothed rack. */
 function createFinochietto(): InstrumentModel {
   const armX = 58;
   const tooth = { pitch: 7, height: 4.5, rootY: 4.5 };
-  const rack = trim(
+  const rack = trimShape(
     createBox({ size: { x: 230, y: 18, z: 7 }, center: { x: 50 }, edgeRadius: 1 }),
     (x, y) => {
       const profile = clamp(evaluateTriangleWave(x / tooth.pitch) * 2 - 0.5, 0, 1);
       return (y - tooth.rootY - tooth.height * profile) * 0.35;
     },
   );
-  const crank = unite([
+  const crank = uniteShapes([
     createCylinder({ from: { z: -7 }, to: { z: 17 }, radius: 8, edgeRadius: 1.5 }),
     createRibbon({
       widthAxis: 'y',
@@ -145,9 +148,13 @@ function createFinochietto(): InstrumentModel {
       ],
     }),
   ]);
-  const arms = mirrorPair(translate(createFinochiettoArm(), { x: armX }), 'x');
+  const arms = createMirroredPair(translateShape(createFinochiettoArm(), { x: armX }), 'x');
   return {
-    shape: unite([rack, arms, translate(rotate(crank, 'z', 8), { x: armX, y: 12 })]),
+    shape: uniteShapes([
+      rack,
+      arms,
+      translateShape(rotateShape(crank, 'z', 8), { x: armX, y: 12 }),
+    ]),
     view: { tilt: 66, yaw: 20 },
     wideDetail: { target: { x: 95, y: 12, z: 16 }, width: 170, view: { tilt: 32, yaw: 0 } },
     closeDetail: { target: { x: 50, y: -112, z: -22 }, width: 130, view: { tilt: 70, yaw: 52 } },

@@ -8,8 +8,8 @@ import {
   evaluateTriangleWave,
   getJawRoot,
   smoothMax,
-  trim,
-  unite,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -42,7 +42,7 @@ function createAllis(): InstrumentModel {
   const clamp = createCustomJawClamp({ length: 155, jawLength, createJaw });
   return createJawModel(clamp, {
     wideDetail: { width: 28, view: { tilt: 66, yaw: 24 } },
-    closeDetail: { shape: clamp.open(6), width: 24 },
+    closeDetail: { shape: clamp.createOpenShape(6), width: 24 },
   });
 }
 
@@ -78,7 +78,7 @@ function createBabcock(): InstrumentModel {
   const clamp = createCustomJawClamp({ length: 160, jawLength, createJaw: () => jaw });
   return createJawModel(clamp, {
     wideDetail: { width: 34 },
-    closeDetail: { shape: clamp.open(5), width: 36 },
+    closeDetail: { shape: clamp.createOpenShape(5), width: 36 },
   });
 }
 
@@ -124,8 +124,8 @@ function createLorna(): InstrumentModel {
     center: { x: jawLength - 2.8, y: 0.8 },
     edgeRadius: 0.7,
   });
-  const jaw = trim(
-    unite([arm, pad], 1.2),
+  const jaw = trimShape(
+    uniteShapes([arm, pad], 1.2),
     (x, y) => (groove.depth * evaluateTriangleWave(x / groove.pitch) - 0.2 - y) * 0.7,
   );
   return createTowelClampModel(jaw);
@@ -135,8 +135,8 @@ function createTowelClampModel(jaw: Shape): InstrumentModel {
   const clamp = createCustomJawClamp({ ...TOWEL_CLAMP, createJaw: () => jaw });
   return createJawModel(clamp, {
     openingDegrees: 11,
-    wideDetail: { shape: clamp.open(2), width: 60, view: 'top' },
-    closeDetail: { shape: clamp.open(13), width: 42, view: { tilt: 52, yaw: -40 } },
+    wideDetail: { shape: clamp.createOpenShape(2), width: 60, view: 'top' },
+    closeDetail: { shape: clamp.createOpenShape(13), width: 42, view: { tilt: 52, yaw: -40 } },
   });
 }
 
@@ -155,11 +155,11 @@ function createLaheyTraction(): InstrumentModel {
     ],
   });
   const prongs = createProngs({ base: prongBase, tipX: jawLength, count: 3, spacing: 2.6 });
-  const jaw = unite([arm, prongs], 0.1);
+  const jaw = uniteShapes([arm, prongs], 0.1);
   const clamp = createCustomJawClamp({ length: 155, jawLength, createJaw: () => jaw });
   return createJawModel(clamp, {
     wideDetail: { width: 34, view: { tilt: 66, yaw: 24 } },
-    closeDetail: { shape: clamp.open(7), width: 34 },
+    closeDetail: { shape: clamp.createOpenShape(7), width: 34 },
   });
 }
 
@@ -180,7 +180,7 @@ function createDoyen(): InstrumentModel {
       { x: jawLength, y: 0, width: 3, thickness: 6.2, roundness: 1 },
     ],
     modifyJaw: (member) =>
-      trim(member, (x, _y, z) =>
+      trimShape(member, (x, _y, z) =>
         Math.min(Math.hypot(x - tipCenterX, z) - tipRadius, x - tipCenterX),
       ),
     bends: [{ startX: 30, length: 80, degrees: 22 }],

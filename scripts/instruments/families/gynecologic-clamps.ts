@@ -1,5 +1,5 @@
 import {
-  bend,
+  bendShape,
   createBox,
   createCustomJawClamp,
   createJawModel,
@@ -8,11 +8,11 @@ import {
   createTransversePattern,
   evaluateTriangleWave,
   getJawRoot,
-  mirror,
-  repeat,
+  mirrorShape,
+  repeatShape,
   smoothMax,
-  subtract,
-  unite,
+  subtractShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
 } from '../modeling';
@@ -23,7 +23,7 @@ function createHeaneyClamp(): InstrumentModel {
   const jawLength = 52;
   const serration = { pitch: 1.5, depth: 0.5 };
   const createTeeth = (width: number) =>
-    repeat(
+    repeatShape(
       createBox({
         size: { x: 2.6, y: 3.4, z: width },
         center: { x: jawLength - 17 },
@@ -40,7 +40,9 @@ function createHeaneyClamp(): InstrumentModel {
       serration.depth * evaluateTriangleWave((along + across * 0.8) / serration.pitch),
     patternFraction: 0.8,
     modifyJaw: (member, isMating) =>
-      isMating ? subtract(member, createTeeth(10), 0.2) : unite([member, createTeeth(4.4)], 0.2),
+      isMating
+        ? subtractShape(member, createTeeth(10), 0.2)
+        : uniteShapes([member, createTeeth(4.4)], 0.2),
     bends: [{ startX: 22, length: 28, degrees: 38 }],
   });
   return createJawModel(clamp, {
@@ -74,8 +76,8 @@ function createSchroederTenaculum(): InstrumentModel {
     createJaw: () => jaw,
   });
   return createJawModel(clamp, {
-    wideDetail: { shape: clamp.open(2), width: 50, view: 'top' },
-    closeDetail: { shape: clamp.open(4), width: 36 },
+    wideDetail: { shape: clamp.createOpenShape(2), width: 50, view: 'top' },
+    closeDetail: { shape: clamp.createOpenShape(4), width: 36 },
   });
 }
 
@@ -107,7 +109,7 @@ function createJacobs(): InstrumentModel {
     spacing: 4,
     radius: 1.25,
   });
-  const jaw = unite([arm, prongs], 0.1);
+  const jaw = uniteShapes([arm, prongs], 0.1);
   const clamp = createCustomJawClamp({
     length: 215,
     jawLength,
@@ -116,7 +118,7 @@ function createJacobs(): InstrumentModel {
   });
   return createJawModel(clamp, {
     wideDetail: { width: 36, view: { tilt: 66, yaw: 24 } },
-    closeDetail: { shape: clamp.open(5), width: 32 },
+    closeDetail: { shape: clamp.createOpenShape(5), width: 32 },
   });
 }
 
@@ -137,14 +139,14 @@ function createBozeman(): InstrumentModel {
     ],
     bends: [{ startX: 22, length: 62, degrees: 36 }],
   });
-  // `bend` only curves the +x side, so the shanks are curved while mirrored.
+  // `bendShape` only curves the +x side, so the shanks are curved while mirrored.
   const shankBend = { startX: 40, length: 70, degrees: -26 };
-  const shape = mirror(bend(mirror(clamp.open(6), 'x'), shankBend), 'x');
+  const shape = mirrorShape(bendShape(mirrorShape(clamp.createOpenShape(6), 'x'), shankBend), 'x');
   return {
     shape,
     view: 'oblique',
     wideDetail: { shape: clamp.half, target: 'tip', width: 66, view: 'side' },
-    closeDetail: { shape: clamp.open(7), target: 'tip', width: 46, view: 'oblique' },
+    closeDetail: { shape: clamp.createOpenShape(7), target: 'tip', width: 46, view: 'oblique' },
   };
 }
 

@@ -1,18 +1,18 @@
 import {
-  bend,
+  bendShape,
   createBox,
   createPlate,
   createRibbon,
   createScrew,
   createTooth,
   createTube,
-  hollow,
-  mirror,
-  rotate,
-  scale,
-  subtract,
-  translate,
-  unite,
+  hollowShape,
+  mirrorShape,
+  rotateShape,
+  scaleShape,
+  subtractShape,
+  translateShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -48,8 +48,8 @@ function createSimpsonBlade(): Shape {
       { x: 172, y: 21 },
     ],
   });
-  return bend(
-    rotate(subtract(plate, fenestration, 1.2), 'x', 90),
+  return bendShape(
+    rotateShape(subtractShape(plate, fenestration, 1.2), 'x', 90),
     { startX: 72, length: 18, degrees: 36, toward: 'y' },
     { startX: 91, length: 150, degrees: -76, toward: 'y' },
   );
@@ -96,10 +96,10 @@ function createSimpson(): InstrumentModel {
       center: { z: side * 4 },
       edgeRadius: 2,
     });
-    const blade = translate(createSimpsonBlade(), { y: shankY });
-    return unite([hollow(handle, 2), shank, lock, blade]);
+    const blade = translateShape(createSimpsonBlade(), { y: shankY });
+    return uniteShapes([hollowShape(handle, 2), shank, lock, blade]);
   };
-  const shape = unite([createBranch(1), mirror(createBranch(-1), 'y')]);
+  const shape = uniteShapes([createBranch(1), mirrorShape(createBranch(-1), 'y')]);
   return {
     shape,
     view: { tilt: 34, yaw: 0 },
@@ -121,7 +121,7 @@ function createBiopsyJaw(): Shape {
     apex: { x: 10.2, y: 1.5 },
     baseRadius: 0.8,
   });
-  return unite([subtract(body, cavity), tooth], 0.2);
+  return uniteShapes([subtractShape(body, cavity), tooth], 0.2);
 }
 
 /** A long shaft with small oblong punch jaws and a pistol grip. */
@@ -176,21 +176,21 @@ function createTischler(): InstrumentModel {
       { x: 18, y: -78 },
     ],
   });
-  const upperJaw = rotate(
-    mirror(scale(createBiopsyJaw(), { x: 0.92, y: 0.9, z: 0.8 }), 'y'),
+  const upperJaw = rotateShape(
+    mirrorShape(scaleShape(createBiopsyJaw(), { x: 0.92, y: 0.9, z: 0.8 }), 'y'),
     'z',
     38,
   );
-  const jaws = translate(unite([createBiopsyJaw(), upperJaw]), { x: jawX });
+  const jaws = translateShape(uniteShapes([createBiopsyJaw(), upperJaw]), { x: jawX });
   return {
-    shape: unite([
-      unite([createShaftBar(-1, 0), fixedHandle, thumbSpur], 1.5),
+    shape: uniteShapes([
+      uniteShapes([createShaftBar(-1, 0), fixedHandle, thumbSpur], 1.5),
       createShaftBar(1, -4),
       movingHandle,
       spring,
       jaws,
-      translate(createScrew({ radius: 3, height: 9 }), { x: 12.4, y: -7 }),
-      translate(createScrew({ radius: 0.9, height: 5.4 }), { x: jawX - 1, y: 1.4 }),
+      translateShape(createScrew({ radius: 3, height: 9 }), { x: 12.4, y: -7 }),
+      translateShape(createScrew({ radius: 0.9, height: 5.4 }), { x: jawX - 1, y: 1.4 }),
     ]),
     wideDetail: { target: { x: jawX - 2, y: 2.5 }, width: 44, view: { tilt: -22, yaw: 0 } },
     closeDetail: { target: { x: jawX + 4, y: 2 }, width: 26, view: { tilt: -48, yaw: 32 } },

@@ -3,9 +3,9 @@ import {
   createRibbon,
   createTransversePattern,
   createTube,
-  engrave,
-  translate,
-  unite,
+  engraveShape,
+  translateShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
 } from '../modeling';
@@ -39,7 +39,7 @@ function createVolkmann(): InstrumentModel {
     ],
   });
   return {
-    shape: unite([handle, shaft, translate(rake, { x: forkX })], 1),
+    shape: uniteShapes([handle, shaft, translateShape(rake, { x: forkX })], 1),
     view: RETRACTOR_VIEW,
     wideDetail: { target: { x: 198, z: -6 }, width: 100, view: { tilt: 60, yaw: 25 } },
     closeDetail: { target: { x: 209, z: -6 }, width: 62, view: 'tip' },
@@ -70,7 +70,7 @@ function createIsrael(): InstrumentModel {
     ],
   });
   return {
-    shape: unite([handle, shaft, translate(rake, { x: forkX })], 1),
+    shape: uniteShapes([handle, shaft, translateShape(rake, { x: forkX })], 1),
     view: RETRACTOR_VIEW,
     wideDetail: { target: { x: 212, z: -21 }, width: 190, view: { tilt: 60, yaw: 25 } },
     closeDetail: { target: { x: 229, z: -21 }, width: 130, view: 'tip' },
@@ -86,7 +86,7 @@ function createSkinHook(): InstrumentModel {
     { x: 96, width: 3, thickness: 3, roundness: 1 },
   ]);
   const pattern = createTransversePattern({ pitch: 2, depth: 0.3 });
-  const handle = engrave(body, { pattern, startX: 48, endX: 80, across: 'y' });
+  const handle = engraveShape(body, { pattern, startX: 48, endX: 80, across: 'y' });
   const hook = createTube({
     path: [
       { x: 93, radius: 1.5 },
@@ -99,7 +99,7 @@ function createSkinHook(): InstrumentModel {
     ],
   });
   return {
-    shape: unite([handle, hook], 0.4),
+    shape: uniteShapes([handle, hook], 0.4),
     view: RETRACTOR_VIEW,
     wideDetail: { target: 'tip', width: 32, view: 'side' },
     closeDetail: { target: 'tip', width: 20, view: 'tip' },
@@ -128,7 +128,7 @@ function createCushing(): InstrumentModel {
     ],
   });
   return {
-    shape: unite([handle, shaft, blade], 0.1),
+    shape: uniteShapes([handle, shaft, blade], 0.1),
     view: RETRACTOR_VIEW,
     wideDetail: { target: { x: 210, z: -6 }, width: 58, view: BLADE_FACE_VIEW },
     closeDetail: { target: { x: 216, z: -5 }, width: 38, view: 'tip' },

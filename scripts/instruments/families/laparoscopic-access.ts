@@ -6,14 +6,14 @@ import {
   createLongitudinalPattern,
   createRibbon,
   createTube,
-  engrave,
-  hollow,
-  paint,
-  rotate,
-  subtract,
-  translate,
-  trim,
-  unite,
+  engraveShape,
+  hollowShape,
+  paintShape,
+  rotateShape,
+  subtractShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -39,7 +39,7 @@ function createStopcock(): Shape {
       { y: 17, z: 8.6, width: 6 },
     ],
   });
-  return unite([subtract(body, bore), plug, lever], 0.5);
+  return uniteShapes([subtractShape(body, bore), plug, lever], 0.5);
 }
 
 /** A blunt, spring-loaded stylet with a side hole projects past the needle's bevel. */
@@ -55,24 +55,24 @@ function createVeress(): InstrumentModel {
       { x: hubEndX, radius: 1.8 },
     ],
   });
-  const grip = engrave(hub, {
+  const grip = engraveShape(hub, {
     pattern: createCrossHatchPattern({ pitch: 1.7, depth: 0.3 }),
     startX: 16,
     endX: 33,
     across: 'around',
   });
-  const needle = trim(
+  const needle = trimShape(
     createTube({ radius: 1.1, wall: 0.25, path: [{ x: hubEndX - 2 }, { x: tipX - 3 }] }),
     (x, y) => (y + 1.1 - (tipX - 3 - x) * 0.4) * 0.9,
     0.03,
   );
-  const stylet = subtract(
+  const stylet = subtractShape(
     createTube({ radius: 0.76, path: [{ x: hubEndX }, { x: tipX - 0.76 }] }),
     createEllipsoid({ size: { x: 1.8, y: 0.8, z: 1.8 }, center: { x: tipX - 2.4, z: 0.6 } }),
     0.05,
   );
   return {
-    shape: unite([createStopcock(), grip, needle, paint(stylet, 'satin')]),
+    shape: uniteShapes([createStopcock(), grip, needle, paintShape(stylet, 'satin')]),
     wideDetail: { target: 'tip', width: 18, view: 'top' },
     closeDetail: { target: 'handle', width: 66, view: 'overview' },
   };
@@ -100,13 +100,13 @@ function createTrocar(): InstrumentModel {
       { x: 58, radius: 6 },
     ],
   });
-  const grip = engrave(housing, {
+  const grip = engraveShape(housing, {
     pattern: createLongitudinalPattern({ pitch: 2, depth: 0.5 }),
     startX: 23,
     endX: 29,
     across: 'around',
   });
-  const cannula = trim(
+  const cannula = trimShape(
     createTube({ radius: 6, wall: 0.7, path: [{ x: 54 }, { x: cannulaEndX + 4 }] }),
     (x, y) => (x - cannulaEndX + y * 0.5) * 0.85,
   );
@@ -115,18 +115,18 @@ function createTrocar(): InstrumentModel {
     to: { x: cannulaEndX - 9, z: 8 },
     radius: 1.4,
   });
-  const obturator = trim(
+  const obturator = trimShape(
     createCylinder({ from: { x: 10 }, to: { x: tipX }, radius: 5 }),
     (x, y, z) => (Math.max(-z, Math.abs(y) * 0.866 + z / 2) - (tipX - x) * 0.32) * 0.95,
     0.05,
   );
-  const stopcock = translate(rotate(createStopcock(), 'z', -90), { x: 41, y: 21 });
+  const stopcock = translateShape(rotateShape(createStopcock(), 'z', -90), { x: 41, y: 21 });
   return {
-    shape: unite([
-      hollow(cap, 1.5),
-      paint(seal, 'black'),
-      hollow(grip, 2),
-      subtract(cannula, gasHole),
+    shape: uniteShapes([
+      hollowShape(cap, 1.5),
+      paintShape(seal, 'black'),
+      hollowShape(grip, 2),
+      subtractShape(cannula, gasHole),
       obturator,
       stopcock,
     ]),

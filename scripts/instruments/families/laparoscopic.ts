@@ -8,14 +8,14 @@ import {
   createRibbon,
   createTransversePattern,
   createTube,
-  engrave,
-  hollow,
-  mirrorPair,
-  paint,
-  subtract,
-  translate,
-  trim,
-  unite,
+  engraveShape,
+  hollowShape,
+  createMirroredPair,
+  paintShape,
+  subtractShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type Bend,
   type InstrumentFamily,
   type InstrumentModel,
@@ -36,7 +36,7 @@ function createJawedModel(
   createJaw: (isMating: boolean) => Shape,
   bends: readonly Bend[] = [],
 ): InstrumentModel {
-  const clevis = subtract(
+  const clevis = subtractShape(
     createLathe({
       profile: [
         { x: -CLEVIS_LENGTH - 1, radius: 2.35 },
@@ -56,20 +56,23 @@ function createJawedModel(
     bendRadius: 0.8,
     path: [{ x: 0 }, { x: -3.6, y: 2 }, { x: -7.5 }],
   });
-  const shaft = translate(
-    unite([createInsulatedShaft(), translate(createPistolHandle(), { x: -SHAFT.length })]),
+  const shaft = translateShape(
+    uniteShapes([
+      createInsulatedShaft(),
+      translateShape(createPistolHandle(), { x: -SHAFT.length }),
+    ]),
     { x: -CLEVIS_LENGTH },
   );
   const hinge = createHinge({
     createHalf: createJaw,
     bends,
-    fixedParts: [clevis, pin, mirrorPair(link, 'y'), shaft],
+    fixedParts: [clevis, pin, createMirroredPair(link, 'y'), shaft],
   });
   return {
-    shape: hinge.open(36),
+    shape: hinge.createOpenShape(36),
     wideDetail: { target: 'tip', width: JAW_DETAIL_WIDTH, view: { tilt: 38, yaw: -8 } },
     closeDetail: {
-      shape: hinge.open(14),
+      shape: hinge.createOpenShape(14),
       target: 'tip',
       width: hinge.half.bounds.max.x * 1.4,
       view: { tilt: 80, yaw: 0 },
@@ -79,7 +82,7 @@ function createJawedModel(
 
 function cutSerrations(jaw: Shape, isMating: boolean): Shape {
   const serrations = createTransversePattern({ pitch: 1.05, depth: 0.45 });
-  return trim(jaw, (x, y, z) => ((x > 4 ? serrations(x, z, isMating) : 0) - y) * 0.7, 0.04);
+  return trimShape(jaw, (x, y, z) => ((x > 4 ? serrations(x, z, isMating) : 0) - y) * 0.7, 0.04);
 }
 
 /** Curved, serrated jaws taper to a fine tip. */
@@ -110,8 +113,8 @@ function createLaparoscopicScissors(): InstrumentModel {
       { x: -2, y: 1.8 },
     ],
   });
-  const blade = trim(
-    translate(blank, { z: bladeThickness / 2 }),
+  const blade = trimShape(
+    translateShape(blank, { z: bladeThickness / 2 }),
     (_x, y, z) => (z - (y + 1.1) * 0.6) * 0.85,
     0.04,
   );
@@ -137,7 +140,7 @@ function createBowelGrasper(): InstrumentModel {
     edgeRadius: 1.1,
   });
   const model = createJawedModel((isMating) =>
-    cutSerrations(subtract(blank, fenestration), isMating),
+    cutSerrations(subtractShape(blank, fenestration), isMating),
   );
   return { ...model, wideDetail: { ...model.wideDetail, view: { tilt: 52, yaw: -8 } } };
 }
@@ -153,7 +156,7 @@ function createHookElectrode(): InstrumentModel {
       { x: 2 - SHAFT.length, radius: 3 },
     ],
   });
-  const grip = engrave(handle, {
+  const grip = engraveShape(handle, {
     pattern: createTransversePattern({ pitch: 5, depth: 0.8 }),
     startX: handleEndX + 30,
     endX: -SHAFT.length - 18,
@@ -176,9 +179,9 @@ function createHookElectrode(): InstrumentModel {
     path: [{ x: 5 }, { x: 9 }, { x: 13, y: -1.8 }, { x: 18, y: -1.8 }, { x: 18, y: 3.2 }],
   });
   return {
-    shape: unite([
+    shape: uniteShapes([
       createInsulatedShaft(),
-      paint(unite([hollow(grip, POLYMER_EQUIVALENT_WALL), insulator]), 'black'),
+      paintShape(uniteShapes([hollowShape(grip, POLYMER_EQUIVALENT_WALL), insulator]), 'black'),
       cauteryPost,
       hook,
     ]),

@@ -4,10 +4,10 @@ import {
   createJawModel,
   createPlate,
   createSerratedClamp,
-  subtract,
-  translate,
-  trim,
-  unite,
+  subtractShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -53,11 +53,11 @@ function addScissorBlade(member: Shape, startX: number, endX: number): Shape {
       { x: startX - 3, y: 3 },
     ],
   });
-  const blade = trim(
-    translate(plate, { z: bladeThickness / 2 }),
+  const blade = trimShape(
+    translateShape(plate, { z: bladeThickness / 2 }),
     (x, y, z) => (z - (y - edgeY + (endX - x) * 0.07) * 0.8) * 0.75,
   );
-  return unite([subtract(member, clearance), blade], 0.1);
+  return uniteShapes([subtractShape(member, clearance), blade], 0.1);
 }
 
 /** Scissor blades lie between the screw joint and the gripping tips. */
@@ -79,8 +79,8 @@ function createOlsenHegar(): InstrumentModel {
     modifyJaw: (member) => addScissorBlade(member, 7, 22),
   });
   return createJawModel(clamp, {
-    wideDetail: { shape: clamp.open(22), target: { x: 15 }, width: 46, view: 'top' },
-    closeDetail: { shape: clamp.open(22), width: 32 },
+    wideDetail: { shape: clamp.createOpenShape(22), target: { x: 15 }, width: 46, view: 'top' },
+    closeDetail: { shape: clamp.createOpenShape(22), width: 32 },
   });
 }
 

@@ -1,18 +1,18 @@
 import {
-  bend,
+  bendShape,
   createCrossHatchPattern,
   createCylinder,
   createLathe,
   createLoft,
   createLongitudinalPattern,
   createRibbon,
-  engrave,
-  hollow,
-  paint,
-  rotate,
+  engraveShape,
+  hollowShape,
+  paintShape,
+  rotateShape,
   smoothMax,
-  trim,
-  unite,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -38,7 +38,7 @@ function createHibbsModel(blade: Shape): InstrumentModel {
     ],
   });
   return {
-    shape: unite([strikingCap, cutHexagonalFlats(bar, 13), blade], 1),
+    shape: uniteShapes([strikingCap, cutHexagonalFlats(bar, 13), blade], 1),
     wideDetail: { target: 'tip', width: 44, view: { tilt: 90, yaw: 0 } },
     closeDetail: { target: { x: HIBBS.length - 11 }, width: 48, view: { tilt: 62, yaw: -42 } },
   };
@@ -60,7 +60,11 @@ function createFlatBlade(): Shape {
 function createOsteotome(): InstrumentModel {
   const slope = 0.11;
   return createHibbsModel(
-    trim(createFlatBlade(), (x, _y, z) => Math.abs(z) - 0.06 - (HIBBS.length - x) * slope, 0.05),
+    trimShape(
+      createFlatBlade(),
+      (x, _y, z) => Math.abs(z) - 0.06 - (HIBBS.length - x) * slope,
+      0.05,
+    ),
   );
 }
 
@@ -69,7 +73,11 @@ function createChisel(): InstrumentModel {
   const slope = 0.42;
   const edgeZ = 0.12 - HIBBS.bladeThickness / 2;
   return createHibbsModel(
-    trim(createFlatBlade(), (x, _y, z) => (z - edgeZ - (HIBBS.length - x) * slope) * 0.9, 0.05),
+    trimShape(
+      createFlatBlade(),
+      (x, _y, z) => (z - edgeZ - (HIBBS.length - x) * slope) * 0.9,
+      0.05,
+    ),
   );
 }
 
@@ -95,7 +103,7 @@ function createGouge(): InstrumentModel {
     ...model,
     wideDetail: { target: 'tip', width: 64, view: { tilt: 36, yaw: -12 } },
     closeDetail: {
-      shape: paint(model.shape, 'satin'),
+      shape: paintShape(model.shape, 'satin'),
       target: { x: HIBBS.length - 8 },
       width: 34,
       view: { tilt: 82, yaw: -83 },
@@ -116,16 +124,16 @@ function createMallet(): InstrumentModel {
       { x: 112, radius: 5, cornerRadius: 1 },
     ],
   });
-  const grip = engrave(handle, {
+  const grip = engraveShape(handle, {
     pattern: createLongitudinalPattern({ pitch: 4, depth: 0.6 }),
     startX: 14,
     endX: 92,
     across: 'around',
   });
   return {
-    shape: unite(
+    shape: uniteShapes(
       [
-        hollow(grip, 2),
+        hollowShape(grip, 2),
         createCylinder({ from: { x: 110 }, to: { x: head.x }, radius: 5 }),
         createCylinder({
           from: { x: head.x, y: -head.halfLength },
@@ -149,7 +157,7 @@ function createRasp(): InstrumentModel {
     startX: 66,
     endX: halfLength - 1,
   };
-  const half = engrave(
+  const half = engraveShape(
     createLoft(
       [
         { x: -4, width: 13, thickness: 7 },
@@ -163,10 +171,14 @@ function createRasp(): InstrumentModel {
     ),
     teeth,
   );
-  const curvedHalf = bend(half, { startX: 80, length: 55, degrees: 32 });
-  const oppositeHalf = rotate(bend(half, { startX: 80, length: 55, degrees: 12 }), 'y', 180);
+  const curvedHalf = bendShape(half, { startX: 80, length: 55, degrees: 32 });
+  const oppositeHalf = rotateShape(
+    bendShape(half, { startX: 80, length: 55, degrees: 12 }),
+    'y',
+    180,
+  );
   return {
-    shape: unite([curvedHalf, oppositeHalf]),
+    shape: uniteShapes([curvedHalf, oppositeHalf]),
     wideDetail: { target: 'tip', width: 84, view: 'oblique' },
     closeDetail: { target: 'handle', width: 36, view: 'top' },
   };

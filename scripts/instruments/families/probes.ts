@@ -3,9 +3,9 @@ import {
   createLoft,
   createPlate,
   createRibbon,
-  mirrorPair,
-  subtract,
-  unite,
+  createMirroredPair,
+  subtractShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
 } from '../modeling';
@@ -41,7 +41,7 @@ function createGroovedDirector(): InstrumentModel {
     ],
   });
   return {
-    shape: unite([subtract(mirrorPair(wing, 'y'), slotEnd), shaft], 0.3),
+    shape: uniteShapes([subtractShape(createMirroredPair(wing, 'y'), slotEnd), shaft], 0.3),
     wideDetail: { target: 'handle', width: 72, view: 'overview' },
     closeDetail: { target: 'tip', width: 14, view: { tilt: 62, yaw: -72 } },
   };
@@ -68,7 +68,7 @@ function createProbe(): InstrumentModel {
   });
   const bulb = createEllipsoid({ size: { x: 5, y: 2.8, z: 2.8 }, center: { x: 142.5 } });
   return {
-    shape: unite([subtract(rod, eye), bulb], 0.7),
+    shape: uniteShapes([subtractShape(rod, eye), bulb], 0.7),
     wideDetail: { target: 'handle', width: 30, view: 'top' },
     closeDetail: { target: 'tip', width: 20, view: 'top' },
   };

@@ -1,16 +1,16 @@
 import {
-  bend,
+  bendShape,
   createCylinder,
   createHinge,
   createPlate,
   createRibbon,
   createScrew,
-  mirror,
-  mirrorPair,
-  rotate,
-  translate,
-  trim,
-  unite,
+  mirrorShape,
+  createMirroredPair,
+  rotateShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type Hinge,
   type InstrumentFamily,
   type InstrumentModel,
@@ -35,7 +35,7 @@ function createSingleActionHinge(
   const handle = createPlierHandle({ length: 145, spread: 19, thickness });
   const disc = createJointDisc(thickness + 0.6, thickness + 1.6);
   return createHinge({
-    createHalf: (isMating) => unite([handle, createJaw(isMating)], 1.2),
+    createHalf: (isMating) => uniteShapes([handle, createJaw(isMating)], 1.2),
     fixedParts: [disc, createScrew({ radius: 3.4, height: thickness + 4 })],
   });
 }
@@ -55,19 +55,19 @@ function createListon(): InstrumentModel {
       { x: 0, y: 8 },
     ],
   });
-  const blade = trim(blank, (x, y, z) => {
+  const blade = trimShape(blank, (x, y, z) => {
     const bevel = Math.min((z + thickness / 2 - 0.5 - y * 1.1) * 0.65, x - 14);
     const taper = z - thickness / 2 + (x - 18) * 0.2;
     return Math.max(bevel, taper, 0.03 - y);
   });
   const hinge = createSingleActionHinge(
-    (isMating) => (isMating ? mirror(blade, 'z') : blade),
+    (isMating) => (isMating ? mirrorShape(blade, 'z') : blade),
     thickness,
   );
   return {
-    shape: hinge.open(7),
-    wideDetail: { shape: hinge.open(14), target: 'tip', width: 76, view: 'overview' },
-    closeDetail: { shape: hinge.open(14), target: 'tip', width: 52, view: 'tip' },
+    shape: hinge.createOpenShape(7),
+    wideDetail: { shape: hinge.createOpenShape(14), target: 'tip', width: 76, view: 'overview' },
+    closeDetail: { shape: hinge.createOpenShape(14), target: 'tip', width: 52, view: 'tip' },
   };
 }
 
@@ -80,9 +80,14 @@ function createLempert(): InstrumentModel {
   });
   const hinge = createSingleActionHinge(() => jaw, 7);
   return {
-    shape: hinge.open(7),
-    wideDetail: { shape: hinge.open(14), target: 'tip', width: 76, view: 'oblique' },
-    closeDetail: { shape: hinge.open(12), target: 'tip', width: 26, view: { tilt: 54, yaw: -30 } },
+    shape: hinge.createOpenShape(7),
+    wideDetail: { shape: hinge.createOpenShape(14), target: 'tip', width: 76, view: 'oblique' },
+    closeDetail: {
+      shape: hinge.createOpenShape(12),
+      target: 'tip',
+      width: 26,
+      view: { tilt: 54, yaw: -30 },
+    },
   };
 }
 
@@ -91,7 +96,7 @@ function createLeksell(): InstrumentModel {
   const thickness = 9;
   const linkPivot = { x: -25, y: 11 };
   const handlePivot = { x: -44 };
-  const jaw = bend(
+  const jaw = bendShape(
     createCupJaw({
       length: 52,
       root: { height: 9, width: thickness },
@@ -108,26 +113,30 @@ function createLeksell(): InstrumentModel {
         { x: pivotX, y: pivotY },
       ],
     });
-  const side = unite(
+  const side = uniteShapes(
     [
-      rotate(jaw, 'z', 9),
+      rotateShape(jaw, 'z', 9),
       createLink(2, 5),
       createLink(handlePivot.x, 4),
-      translate(createJointDisc(6, thickness + 0.8), linkPivot),
-      translate(
-        rotate(mirror(createPlierHandle({ length: 138, spread: 23, thickness }), 'y'), 'z', -2),
+      translateShape(createJointDisc(6, thickness + 0.8), linkPivot),
+      translateShape(
+        rotateShape(
+          mirrorShape(createPlierHandle({ length: 138, spread: 23, thickness }), 'y'),
+          'z',
+          -2,
+        ),
         handlePivot,
       ),
     ],
     0.4,
   );
   const screw = createScrew({ radius: 3, height: thickness + 3.4 });
-  const centerJoint = unite([createJointDisc(7, thickness + 0.8), screw]);
+  const centerJoint = uniteShapes([createJointDisc(7, thickness + 0.8), screw]);
   return {
-    shape: unite([
-      mirrorPair(unite([side, translate(screw, linkPivot)]), 'y'),
+    shape: uniteShapes([
+      createMirroredPair(uniteShapes([side, translateShape(screw, linkPivot)]), 'y'),
       centerJoint,
-      translate(centerJoint, handlePivot),
+      translateShape(centerJoint, handlePivot),
     ]),
     wideDetail: { target: { x: 0, z: 4 }, width: 116, view: { tilt: 36, yaw: 0 } },
     closeDetail: { target: 'tip', width: 54, view: { tilt: 36, yaw: -20 } },

@@ -5,14 +5,14 @@ import {
   createLoft,
   createPlate,
   createTransversePattern,
-  engrave,
-  mirrorPair,
-  paint,
-  repeat,
-  subtract,
-  translate,
-  trim,
-  unite,
+  engraveShape,
+  createMirroredPair,
+  paintShape,
+  repeatShape,
+  subtractShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type LoftStation,
@@ -50,15 +50,17 @@ function createFitment({ length, width }: FitmentSize): Shape {
     center: { x: length * 0.12 - 1, z: 1.15 },
     edgeRadius: 0.5,
   });
-  return subtract(subtract(bar, mirrorPair(groove, 'y'), 0.05), heelRelief);
+  return subtractShape(subtractShape(bar, createMirroredPair(groove, 'y'), 0.05), heelRelief);
 }
 
 /** Adds the fitment and the slanted step that seats the blade's heel to a body ending at x = 0. */
 function createHandleModel(body: Shape, fitment: FitmentSize): InstrumentModel {
   const seatLength = fitment.width * 1.3;
-  const stepped = trim(body, (x, y, z) => Math.min(z - 0.15, (x + seatLength - y * 0.7) * 0.8));
+  const stepped = trimShape(body, (x, y, z) =>
+    Math.min(z - 0.15, (x + seatLength - y * 0.7) * 0.8),
+  );
   return {
-    shape: unite([stepped, createFitment(fitment)], 0.2),
+    shape: uniteShapes([stepped, createFitment(fitment)], 0.2),
     wideDetail: { target: 'tip', width: 64, view: 'overview' },
     closeDetail: { target: 'tip', width: 34, view: 'tip' },
   };
@@ -89,7 +91,7 @@ function createHandle3(): InstrumentModel {
     3.2,
   );
   const createGraduations = (spacing: number, markLength: number) =>
-    repeat(
+    repeatShape(
       createBox({
         size: { x: 0.35, y: markLength, z: 1.2 },
         center: { x: -98, y: 4.6 - markLength / 2, z: 1.7 },
@@ -97,13 +99,13 @@ function createHandle3(): InstrumentModel {
       }),
       { count: 50 / spacing + 1, step: { x: spacing } },
     );
-  const ruler = unite([
+  const ruler = uniteShapes([
     createGraduations(10, 5),
     createGraduations(5, 3.5),
     createGraduations(1, 2),
   ]);
-  const grooved = engrave(body, { pattern: GRIP_PATTERN, startX: -42, endX: -18 });
-  return createHandleModel(subtract(grooved, ruler, 0.03), SMALL_FITMENT);
+  const grooved = engraveShape(body, { pattern: GRIP_PATTERN, startX: -42, endX: -18 });
+  return createHandleModel(subtractShape(grooved, ruler, 0.03), SMALL_FITMENT);
 }
 
 /** Broad, flat handle with the large fitment. */
@@ -121,7 +123,7 @@ function createHandle4(): InstrumentModel {
     3.6,
   );
   return createHandleModel(
-    engrave(body, { pattern: GRIP_PATTERN, startX: -44, endX: -18 }),
+    engraveShape(body, { pattern: GRIP_PATTERN, startX: -44, endX: -18 }),
     LARGE_FITMENT,
   );
 }
@@ -140,7 +142,7 @@ function createHandle7(): InstrumentModel {
     { x: 0, width: 4.4, thickness: 2.4, roundness: 0.5 },
   ]);
   return createHandleModel(
-    engrave(body, { pattern: GRIP_PATTERN, startX: -46, endX: -20 }),
+    engraveShape(body, { pattern: GRIP_PATTERN, startX: -46, endX: -20 }),
     SMALL_FITMENT,
   );
 }
@@ -155,7 +157,7 @@ function createBeaver(): InstrumentModel {
       { x: 95, radius: 2.3 },
     ],
   });
-  const knurled = engrave(barrel, {
+  const knurled = engraveShape(barrel, {
     pattern: createCrossHatchPattern({ pitch: (2 * Math.PI * radius) / 14, depth: 0.3 }),
     startX: 8,
     endX: 82,
@@ -170,9 +172,9 @@ function createBeaver(): InstrumentModel {
     ],
   });
   const slot = createBox({ size: { x: 14, y: 0.65, z: 6 }, center: { x: 8 }, edgeRadius: 0 });
-  const collet = translate(subtract(colletBlank, slot, 0.08), { x: 94 });
+  const collet = translateShape(subtractShape(colletBlank, slot, 0.08), { x: 94 });
   return {
-    shape: unite([knurled, paint(collet, 'satin')]),
+    shape: uniteShapes([knurled, paintShape(collet, 'satin')]),
     wideDetail: { target: 'tip', width: 44, view: 'top' },
     closeDetail: { target: 'tip', width: 20, view: 'tip' },
   };

@@ -2,10 +2,10 @@ import {
   createRibbon,
   createScissorsModel,
   createTransversePattern,
-  engrave,
-  mirrorPair,
-  rotate,
-  unite,
+  engraveShape,
+  createMirroredPair,
+  rotateShape,
+  uniteShapes,
   type Hinge,
   type InstrumentFamily,
   type InstrumentModel,
@@ -87,7 +87,7 @@ function createWestcottHinge(): Hinge {
     ],
     bends: [{ startX: 5, length: 15, degrees: 22 }],
     modifyBlade: (member) =>
-      engrave(member, {
+      engraveShape(member, {
         pattern: createTransversePattern({ pitch: 1.5, depth: 0.3 }),
         startX: -56,
         endX: -27,
@@ -111,9 +111,9 @@ function createWestcott(): InstrumentModel {
     ],
   });
   return {
-    shape: unite([
-      hinge.open(openingDegrees),
-      mirrorPair(rotate(spring, 'z', openingDegrees / 2), 'y'),
+    shape: uniteShapes([
+      hinge.createOpenShape(openingDegrees),
+      createMirroredPair(rotateShape(spring, 'z', openingDegrees / 2), 'y'),
     ]),
     wideDetail: { target: 'tip', width: 44, view: 'top' },
     closeDetail: { target: 'handle', width: 52, view: 'oblique' },

@@ -3,10 +3,10 @@ import {
   createRibbon,
   createScissorsModel,
   evaluateTriangleWave,
-  interpolate,
-  subtract,
-  trim,
-  unite,
+  interpolateValue,
+  subtractShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -17,7 +17,7 @@ function cutNotch(
   member: Shape,
   { x, y, radius }: { x: number; y: number; radius: number },
 ): Shape {
-  return subtract(
+  return subtractShape(
     member,
     createCylinder({ from: { x, y, z: -4 }, to: { x, y, z: 4 }, radius }),
     0.1,
@@ -53,12 +53,12 @@ function createLister(): InstrumentModel {
       { x: 44, edgeY: -1.1, spineY: 3.9, thickness: 1.8 },
       { x: 53, edgeY: 0.8, spineY: 3.4, thickness: 1.6 },
     ],
-    modifyBlade: (member, isMating) => (isMating ? unite([member, guard], 1.2) : member),
+    modifyBlade: (member, isMating) => (isMating ? uniteShapes([member, guard], 1.2) : member),
   });
   return createScissorsModel(hinge, {
     wideDetail: { width: 110, target: { x: 18, y: 16 } },
     closeDetail: {
-      shape: hinge.open(14),
+      shape: hinge.createOpenShape(14),
       width: 44,
       view: { tilt: 56, yaw: -22 },
       target: { x: 42, y: 28 },
@@ -71,12 +71,12 @@ function createWireScissors(): InstrumentModel {
   const edge = { startX: 12, startY: -2.4, endX: 25, endY: -0.7 };
   const serration = { pitch: 1.1, depth: 0.55 };
   const serrateEdge = (member: Shape) =>
-    trim(
+    trimShape(
       member,
       (x, y) => {
         const fraction = (x - edge.startX) / (edge.endX - edge.startX);
         const depth = serration.depth * evaluateTriangleWave(x / serration.pitch);
-        const grooveY = interpolate(edge.startY, edge.endY, fraction) + depth;
+        const grooveY = interpolateValue(edge.startY, edge.endY, fraction) + depth;
         return Math.min((grooveY - y) * 0.6, x - edge.startX);
       },
       0.04,
@@ -94,7 +94,7 @@ function createWireScissors(): InstrumentModel {
     modifyBlade: (member, isMating) =>
       cutNotch(isMating ? serrateEdge(member) : member, { x: 10, y: -2.3, radius: 1.1 }),
   });
-  const shape = hinge.open(42);
+  const shape = hinge.createOpenShape(42);
   return createScissorsModel(hinge, {
     wideDetail: { shape, width: 68, target: { x: 4, y: 8.5 } },
     closeDetail: { shape, width: 36, view: 'top', target: { x: 13, y: 9.5 } },
@@ -124,7 +124,7 @@ function createSpencer(): InstrumentModel {
   });
   return createScissorsModel(hinge, {
     wideDetail: { width: 44 },
-    closeDetail: { shape: hinge.open(14), width: 20, view: 'top' },
+    closeDetail: { shape: hinge.createOpenShape(14), width: 20, view: 'top' },
   });
 }
 

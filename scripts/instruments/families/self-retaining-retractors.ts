@@ -1,15 +1,15 @@
 import {
-  bend,
+  bendShape,
   createCylinder,
   createRetractorFrame,
   createRibbon,
   createScrew,
   createTube,
-  mirrorPair,
-  repeat,
-  rotate,
-  translate,
-  unite,
+  createMirroredPair,
+  repeatShape,
+  rotateShape,
+  translateShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Point,
@@ -31,8 +31,12 @@ function createProngRow(prongCount: number, center: Point): Shape {
   });
   const halfLength = ((prongCount - 1) * prongSpacing) / 2;
   const bar = createTube({ radius: 1.45, path: [{ x: -10 }, { x: halfLength }] });
-  const prongs = repeat(prong, { count: prongCount, step: { x: prongSpacing }, isCentered: true });
-  return translate(unite([bar, prongs], 0.4), center);
+  const prongs = repeatShape(prong, {
+    count: prongCount,
+    step: { x: prongSpacing },
+    isCentered: true,
+  });
+  return translateShape(uniteShapes([bar, prongs], 0.4), center);
 }
 
 /** Straight arms with three prongs facing four. */
@@ -89,7 +93,7 @@ function createGelpi(): InstrumentModel {
 /** Long arms that angle downward, with four prongs facing four. */
 function createCerebellar(): InstrumentModel {
   const elbow = { x: 58, y: 15.3 };
-  const distalArm = unite([
+  const distalArm = uniteShapes([
     createTube({
       path: [
         { x: elbow.x - 8, y: elbow.y, radius: 1.75 },
@@ -105,7 +109,7 @@ function createCerebellar(): InstrumentModel {
       { x: 30, y: elbow.y, width: 3.9, thickness: 3.9 },
       { ...elbow, width: 3.5, thickness: 3.5 },
     ],
-    createWorkingEnd: () => bend(distalArm, { startX: elbow.x, length: 22, degrees: -35 }),
+    createWorkingEnd: () => bendShape(distalArm, { startX: elbow.x, length: 22, degrees: -35 }),
   });
   return {
     shape,
@@ -136,7 +140,10 @@ function createAlm(): InstrumentModel {
       { y: 3, z: -7.5, radius: 0.12 },
     ],
   });
-  const prongs = repeat(translate(prong, { x: 56, y: 11.5 }), { count: 4, step: { x: 3 } });
+  const prongs = repeatShape(translateShape(prong, { x: 56, y: 11.5 }), {
+    count: 4,
+    step: { x: 3 },
+  });
   const boss = createCylinder({
     from: { x: screwX, y: 5.6 },
     to: { x: screwX, y: 10.2 },
@@ -145,11 +152,11 @@ function createAlm(): InstrumentModel {
   const hub = createCylinder({ from: { z: -2.3 }, to: { z: 2.3 }, radius: 4, edgeRadius: 0.6 });
   const thumbscrew = createThumbscrew({ length: 32, rodRadius: 1.5, knobRadius: 6.5 });
   return {
-    shape: unite([
-      mirrorPair(unite([arm, prongs, boss], 0.5), 'y'),
+    shape: uniteShapes([
+      createMirroredPair(uniteShapes([arm, prongs, boss], 0.5), 'y'),
       hub,
       createScrew({ radius: 2, height: 6 }),
-      translate(rotate(thumbscrew, 'z', 90), { x: screwX, y: -19 }),
+      translateShape(rotateShape(thumbscrew, 'z', 90), { x: screwX, y: -19 }),
     ]),
     view: { tilt: 36, yaw: 0 },
     wideDetail: { target: { x: 60, z: -3 }, width: 56, view: { tilt: 68, yaw: -50 } },

@@ -7,13 +7,13 @@ import {
   createRibbon,
   createScrew,
   createTransversePattern,
-  mirror,
-  mirrorPair,
-  rotate,
-  subtract,
-  translate,
-  trim,
-  unite,
+  mirrorShape,
+  createMirroredPair,
+  rotateShape,
+  subtractShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type RibbonPoint,
@@ -54,8 +54,8 @@ function createKerrison(): InstrumentModel {
   const footplateSlope = 0.7;
   const bar = createShaftBar(shaft);
   const slideEndX = shaft.length - biteLength;
-  const slide = subtract(
-    trim(bar, (x, y) => (x - slideEndX - y * footplateSlope) * 0.8),
+  const slide = subtractShape(
+    trimShape(bar, (x, y) => (x - slideEndX - y * footplateSlope) * 0.8),
     createEllipsoid({ size: { x: 12, y: 2.3, z: 3.2 }, center: { x: slideEndX, y: 1.5 } }),
   );
   const footplate = createPlate({
@@ -104,18 +104,18 @@ function createKerrison(): InstrumentModel {
     ]),
   );
   const pivot = { x: 3, y: -8 };
-  const joint = translate(
-    unite([
+  const joint = translateShape(
+    uniteShapes([
       createCylinder({ from: { z: -4.4 }, to: { z: 4.4 }, radius: 7.5, edgeRadius: 1 }),
       createScrew({ radius: 3.2, height: 11 }),
     ]),
     pivot,
   );
   return {
-    shape: unite([
+    shape: uniteShapes([
       slide,
-      unite([mirror(bar, 'y'), footplate]),
-      unite([rearGrip, thumbSpur], 3),
+      uniteShapes([mirrorShape(bar, 'y'), footplate]),
+      uniteShapes([rearGrip, thumbSpur], 3),
       lever,
       ...springs,
       joint,
@@ -156,11 +156,11 @@ function createRingHandledModel({
         { ...shankEnd, width: 3.2, thickness: 3.4 },
       ],
     });
-    return unite([shank, createFingerRing(ring, (angle * 180) / Math.PI)], 1.5);
+    return uniteShapes([shank, createFingerRing(ring, (angle * 180) / Math.PI)], 1.5);
   };
-  const jaws = unite([
-    mirror(jaw, 'y'),
-    rotate(jaw, 'z', jawOpeningDegrees),
+  const jaws = uniteShapes([
+    mirrorShape(jaw, 'y'),
+    rotateShape(jaw, 'z', jawOpeningDegrees),
     createCylinder({
       from: { z: -tipWidth * 0.52 },
       to: { z: tipWidth * 0.52 },
@@ -174,15 +174,15 @@ function createRingHandledModel({
       edgeRadius: 0.1,
     }),
   ]);
-  const screw = translate(
+  const screw = translateShape(
     createScrew({ radius: rootHeight * 0.3, height: rootHeight * 0.7 + 1.6 }),
     { x: -2, y: -rootHeight / 3 },
   );
   const jawLength = jaw.bounds.max.x;
   return {
-    shape: unite([
-      mirrorPair(createShaftBar(shaft), 'y'),
-      translate(jaws, { x: length }),
+    shape: uniteShapes([
+      createMirroredPair(createShaftBar(shaft), 'y'),
+      translateShape(jaws, { x: length }),
       createHandle(0, frontRing),
       createHandle(-11, rearRing),
       screw,
@@ -216,7 +216,7 @@ function createAlligatorForceps(): InstrumentModel {
   const serrations = createTransversePattern({ pitch: 0.6, depth: 0.3 });
   return createRingHandledModel({
     shaft: { length: 76, rootHeight: 5, tipHeight: 2.2, tipWidth: 1.8 },
-    jaw: trim(blank, (x, y, z) => (serrations(x, z, false) - 0.1 - y) * 0.7, 0.03),
+    jaw: trimShape(blank, (x, y, z) => (serrations(x, z, false) - 0.1 - y) * 0.7, 0.03),
     frontRing: { x: -16, y: -52 },
     rearRing: { x: -47, y: -38 },
   });

@@ -7,8 +7,8 @@ import {
   createScrew,
   createTransversePattern,
   evaluateTriangleWave,
-  trim,
-  unite,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -17,7 +17,7 @@ import {
 
 /** Cuts the jaw face on y = 0 from `startX` to the tip. */
 function cutJawFace(member: Shape, startX: number, pattern: SurfacePattern): Shape {
-  return trim(member, (x, y, z) => Math.min((pattern(x, z, false) - y) * 0.7, x - startX));
+  return trimShape(member, (x, y, z) => Math.min((pattern(x, z, false) - y) * 0.7, x - startX));
 }
 
 /** Flat spring handles with a catch between them, and very fine jaws. */
@@ -31,7 +31,7 @@ function createCastroviejo(): InstrumentModel {
     { x: 5, y: 0.4, width: 3, thickness: 2.3 },
     { x: 14, y: 0.1, width: 1.2, thickness: 0.9, roundness: 1 },
   ]);
-  const lappedHead = trim(head, (x, _y, z) => Math.min(-z, 4.4 - Math.abs(x)));
+  const lappedHead = trimShape(head, (x, _y, z) => Math.min(-z, 4.4 - Math.abs(x)));
   const jaw = cutJawFace(lappedHead, 4, createCrossHatchPattern({ pitch: 0.5, depth: 0.1 }));
   const handle = createRibbon({
     widthAxis: 'z',
@@ -70,18 +70,18 @@ function createCastroviejo(): InstrumentModel {
     ],
   });
   const hinge = createHinge({
-    createHalf: (isMating) => unite([jaw, handle, isMating ? catchHook : catchSpring], 0.4),
+    createHalf: (isMating) => uniteShapes([jaw, handle, isMating ? catchHook : catchSpring], 0.4),
     fixedParts: [createScrew({ radius: 1.3, height: 3.6 })],
   });
   const model = createJawModel(hinge, {
     openingDegrees,
     wideDetail: {
-      shape: hinge.open(openingDegrees),
+      shape: hinge.createOpenShape(openingDegrees),
       target: { x: -54 },
       width: 56,
       view: 'overview',
     },
-    closeDetail: { shape: hinge.open(9), width: 22 },
+    closeDetail: { shape: hinge.createOpenShape(9), width: 22 },
   });
   return { ...model, view: { tilt: 32, yaw: 0 } };
 }
@@ -99,7 +99,7 @@ function createMathieu(): InstrumentModel {
     { x: 26, y: 0.2, width: 2.8, thickness: 2.6, roundness: 1 },
   ]);
   const jaw = cutJawFace(head, 9, createCrossHatchPattern());
-  const tongue = trim(jaw, (x, y, z) =>
+  const tongue = trimShape(jaw, (x, y, z) =>
     Math.min(Math.abs(z) - 1.2, (10 - Math.abs(x + 0.9 * y)) * 0.74),
   );
   const handle = createRibbon({
@@ -125,7 +125,7 @@ function createMathieu(): InstrumentModel {
   const createRatchet = (isMating: boolean) => {
     const faceX = -140.6;
     const side = isMating ? 1 : -1;
-    return trim(createRatchetBar(faceX + side * 1.6 + 0.7), (x, y) => {
+    return trimShape(createRatchetBar(faceX + side * 1.6 + 0.7), (x, y) => {
       const depth = tooth.height * evaluateTriangleWave(y / tooth.pitch);
       return Math.min((depth + 0.3 - side * (x - faceX)) * 0.65, y + tooth.rowLength - 8.6);
     });
@@ -142,12 +142,12 @@ function createMathieu(): InstrumentModel {
   });
   const hinge = createHinge({
     createHalf: (isMating) =>
-      unite([isMating ? tongue : jaw, handle, createRatchet(isMating), leafSpring], 0.5),
+      uniteShapes([isMating ? tongue : jaw, handle, createRatchet(isMating), leafSpring], 0.5),
   });
   return createJawModel(hinge, {
     openingDegrees,
     wideDetail: {
-      shape: hinge.open(openingDegrees),
+      shape: hinge.createOpenShape(openingDegrees),
       target: { x: -112 },
       width: 88,
       view: { tilt: 50, yaw: 14 },

@@ -1,5 +1,5 @@
 import {
-  bend,
+  bendShape,
   createCylinder,
   createEllipsoid,
   createLathe,
@@ -8,15 +8,15 @@ import {
   createPlate,
   createTransversePattern,
   createTube,
-  engrave,
-  hollow,
+  engraveShape,
+  hollowShape,
   modifyDistance,
-  paint,
-  repeatAround,
-  rotate,
-  subtract,
-  translate,
-  unite,
+  paintShape,
+  repeatAroundAxis,
+  rotateShape,
+  subtractShape,
+  translateShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -24,7 +24,10 @@ import {
 
 function cutLumen(shape: Shape, radius: number): Shape {
   const { min, max } = shape.bounds;
-  return subtract(shape, createCylinder({ from: { x: min.x - 1 }, to: { x: max.x + 1 }, radius }));
+  return subtractShape(
+    shape,
+    createCylinder({ from: { x: min.x - 1 }, to: { x: max.x + 1 }, radius }),
+  );
 }
 
 /** Barbed tubing connector from x = 0 to 24. */
@@ -38,10 +41,16 @@ function createTubingConnector(): Shape {
 
 /** Screw-on bulb from x = 0 with one end opening and four side openings. */
 function createYankauerTip(): Shape {
-  const bulb = hollow(createEllipsoid({ size: { x: 14, y: 11, z: 11 }, center: { x: 9 } }), 0.8);
+  const bulb = hollowShape(
+    createEllipsoid({ size: { x: 14, y: 11, z: 11 }, center: { x: 9 } }),
+    0.8,
+  );
   const collar = createCylinder({ from: { x: -1 }, to: { x: 4 }, radius: 3.9 });
   const sideOpening = createCylinder({ from: { x: 9.5, z: 2 }, to: { x: 13, z: 7 }, radius: 1.25 });
-  return cutLumen(subtract(unite([bulb, collar], 0.5), repeatAround(sideOpening, 'x', 4)), 1.8);
+  return cutLumen(
+    subtractShape(uniteShapes([bulb, collar], 0.5), repeatAroundAxis(sideOpening, 'x', 4)),
+    1.8,
+  );
 }
 
 /** Thick handle, curved tube and a bulbous tip. */
@@ -56,7 +65,7 @@ function createYankauer(): InstrumentModel {
       { x: 114, radius: 3.4 },
     ],
   });
-  const fluted = engrave(handleBlank, {
+  const fluted = engraveShape(handleBlank, {
     pattern: createLongitudinalPattern({ pitch: (2 * Math.PI * handleRadius) / 10, depth: 0.6 }),
     startX: 35,
     endX: 93,
@@ -64,11 +73,14 @@ function createYankauer(): InstrumentModel {
     radius: handleRadius,
   });
   const cavity = createCylinder({ from: { x: 32 }, to: { x: 97 }, radius: 6 });
-  const handle = subtract(cutLumen(unite([createTubingConnector(), fluted]), 2.2), cavity);
+  const handle = subtractShape(
+    cutLumen(uniteShapes([createTubingConnector(), fluted]), 2.2),
+    cavity,
+  );
   const tube = createTube({ radius: 3.1, wall: 0.6, path: [{ x: 110 }, { x: tipX }] });
   return {
-    shape: bend(
-      unite([handle, tube, translate(createYankauerTip(), { x: tipX })]),
+    shape: bendShape(
+      uniteShapes([handle, tube, translateShape(createYankauerTip(), { x: tipX })]),
       { startX: 120, length: 18, degrees: 16, toward: 'y' },
       { startX: 195, length: 65, degrees: -54, toward: 'y' },
     ),
@@ -104,25 +116,28 @@ function createPoole(): InstrumentModel {
       { x: 76, radius: 4.2 },
     ],
   });
-  const cannula = unite([
-    cutLumen(unite([createTubingConnector(), handle]), 2.2),
+  const cannula = uniteShapes([
+    cutLumen(uniteShapes([createTubingConnector(), handle]), 2.2),
     createTube({ radius: 2.6, wall: 0.5, path: [{ x: 74 }, { x: 220 }] }),
   ]);
-  const collar = engrave(createCylinder({ from: { x: 70 }, to: { x: 81 }, radius: 6 }), {
+  const collar = engraveShape(createCylinder({ from: { x: 70 }, to: { x: 81 }, radius: 6 }), {
     pattern: createLongitudinalPattern({ pitch: (2 * Math.PI * 6) / 24, depth: 0.4 }),
     startX: 71,
     endX: 80,
     across: 'around',
     radius: 6,
   });
-  const shell = hollow(createTube({ radius: 4.8, path: [{ x: 78 }, { x: 228 }] }), 0.5);
-  const sheath = unite([cutLumen(collar, 4.2), perforateSheath(shell)]);
-  const shadedCannula = paint(cannula, 'black', (x) => x > 82);
+  const shell = hollowShape(createTube({ radius: 4.8, path: [{ x: 78 }, { x: 228 }] }), 0.5);
+  const sheath = uniteShapes([cutLumen(collar, 4.2), perforateSheath(shell)]);
+  const shadedCannula = paintShape(cannula, 'black', (x) => x > 82);
   return {
-    shape: unite([shadedCannula, sheath]),
+    shape: uniteShapes([shadedCannula, sheath]),
     wideDetail: { target: 'tip', width: 60, view: 'overview' },
     closeDetail: {
-      shape: unite([translate(cannula, { x: 8, y: -9 }), translate(sheath, { y: 7 })]),
+      shape: uniteShapes([
+        translateShape(cannula, { x: 8, y: -9 }),
+        translateShape(sheath, { y: 7 }),
+      ]),
       target: 'tip',
       width: 56,
       view: 'tip',
@@ -154,13 +169,16 @@ function createFrazier(): InstrumentModel {
       { x: 36, y: 4.5 },
     ],
   });
-  const ribbedPlate = engrave(plate, {
+  const ribbedPlate = engraveShape(plate, {
     pattern: createTransversePattern({ pitch: 1.6, depth: 0.25 }),
     startX: 38,
     endX: 48,
   });
-  const handle = subtract(
-    cutLumen(unite([body, paint(translate(ribbedPlate, { z: 3.4 }), 'satin')], 0.4), 1.3),
+  const handle = subtractShape(
+    cutLumen(
+      uniteShapes([body, paintShape(translateShape(ribbedPlate, { z: 3.4 }), 'satin')], 0.4),
+      1.3,
+    ),
     createCylinder({
       from: { x: reliefHole.x },
       to: { x: reliefHole.x, z: 6 },
@@ -174,12 +192,12 @@ function createFrazier(): InstrumentModel {
     bendRadius: 28,
     path: [{ x: 72 }, { x: 98 }, { x: 172, z: -43 }],
   });
-  const stylet = unite([
+  const stylet = uniteShapes([
     createTube({ radius: 0.45, path: [{ x: -7 }, { x: 30 }] }),
     createLoop({ length: 8, width: 8, wireWidth: 0.9, center: { x: -11 } }),
   ]);
   return {
-    shape: rotate(unite([handle, tube, stylet]), 'y', -10),
+    shape: rotateShape(uniteShapes([handle, tube, stylet]), 'y', -10),
     view: 'oblique',
     wideDetail: { target: { x: 50, z: 11 }, width: 60, view: 'overview' },
     closeDetail: { target: 'tip', width: 18, view: { tilt: 85, yaw: -40 } },

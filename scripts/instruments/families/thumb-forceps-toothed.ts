@@ -3,10 +3,10 @@ import {
   createTooth,
   createTransversePattern,
   evaluateTriangleWave,
-  mirrorPair,
+  createMirroredPair,
   modifyDistance,
-  repeat,
-  unite,
+  repeatShape,
+  uniteShapes,
   type DetailView,
   type InstrumentFamily,
   type InstrumentModel,
@@ -76,8 +76,8 @@ function createAdsonBrown(): InstrumentModel {
       baseRadius: 0.42,
       apexRadius: 0.06,
     });
-    return unite(
-      [limb, mirrorPair(repeat(tooth, { count: 7, step: { x: -toothPitch } }), 'z')],
+    return uniteShapes(
+      [limb, createMirroredPair(repeatShape(tooth, { count: 7, step: { x: -toothPitch } }), 'z')],
       0.08,
     );
   });

@@ -4,11 +4,11 @@ import {
   createLoop,
   createTransversePattern,
   evaluateTriangleWave,
-  rotate,
-  subtract,
-  translate,
-  trim,
-  unite,
+  rotateShape,
+  subtractShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -22,7 +22,10 @@ import {
 
 /** Attaches `head`, modeled at the origin with its gripping face toward +z, at `centerX`. */
 function attachHead(limb: Shape, head: Shape, centerX: number): Shape {
-  return unite([limb, translate(rotate(head, 'x', 90), { x: centerX, y: TIP_CENTER_Y })], 0.6);
+  return uniteShapes(
+    [limb, translateShape(rotateShape(head, 'x', 90), { x: centerX, y: TIP_CENTER_Y })],
+    0.6,
+  );
 }
 
 /** Narrow jaws with lengthwise rows of fine teeth. */
@@ -47,7 +50,7 @@ function createDressingForceps(): InstrumentModel {
 function createRussian(): InstrumentModel {
   const rim = { faceZ: 0.9, grooveCount: 18, grooveDepth: 0.55 };
   const blank = createEllipsoid({ size: { x: 10.5, y: 7.6, z: 4.4 }, center: { z: 0.7 } });
-  const serrated = trim(
+  const serrated = trimShape(
     blank,
     (x, y, z) => {
       const phase = (Math.atan2(y, x * 0.75) / (2 * Math.PI)) * rim.grooveCount;
@@ -56,7 +59,7 @@ function createRussian(): InstrumentModel {
     0.04,
   );
   const recess = createEllipsoid({ size: { x: 6.4, y: 3.9, z: 3 }, center: { z: rim.faceZ } });
-  const head = subtract(serrated, recess);
+  const head = subtractShape(serrated, recess);
   return createOpenForcepsModel({
     ...createStandardLimb({
       length: 143.6,
@@ -80,7 +83,11 @@ function createSingley(): InstrumentModel {
     thickness: 1.7,
     roundness: 0.5,
   });
-  const head = trim(loop, (x, y, z) => (z - 0.8 + measureGrooveDepth(x, y, false)) * 0.7, 0.04);
+  const head = trimShape(
+    loop,
+    (x, y, z) => (z - 0.8 + measureGrooveDepth(x, y, false)) * 0.7,
+    0.04,
+  );
   return createOpenForcepsModel({
     ...createStandardLimb({ length: 217, gripWidth: 10.5, neckWidth: 3.8, tipWidth: 2.6 }),
     modifyLimb: (limb) => attachHead(limb, head, 222.4),

@@ -1,5 +1,5 @@
 import {
-  bend,
+  bendShape,
   clamp,
   createEllipsoid,
   createLathe,
@@ -7,14 +7,14 @@ import {
   createRibbon,
   createTransversePattern,
   createTube,
-  engrave,
+  engraveShape,
   evaluateTriangleWave,
-  hollow,
-  mirrorPair,
+  hollowShape,
+  createMirroredPair,
   modifyDistance,
-  paint,
-  rotate,
-  unite,
+  paintShape,
+  rotateShape,
+  uniteShapes,
   type Bend,
   type InstrumentFamily,
   type InstrumentModel,
@@ -31,7 +31,12 @@ function createSimsCurette(): InstrumentModel {
     { x: 106, width: 5.5, thickness: 5.5, roundness: 1 },
   ]);
   const pattern = createTransversePattern({ pitch: 4, depth: 0.5 });
-  const handle = engrave(hollow(body, 1.4), { pattern, startX: 62, endX: 90, across: 'y' });
+  const handle = engraveShape(hollowShape(body, 1.4), {
+    pattern,
+    startX: 62,
+    endX: 90,
+    across: 'y',
+  });
   const shaft = createTube({
     path: [
       { x: 102, radius: 2.6 },
@@ -48,9 +53,9 @@ function createSimsCurette(): InstrumentModel {
       { x: 281, y: -0.3 },
     ],
   });
-  const tip = unite([shaft, mirrorPair(loopSide, 'y')], 0.3);
+  const tip = uniteShapes([shaft, createMirroredPair(loopSide, 'y')], 0.3);
   return {
-    shape: unite([handle, bend(tip, { startX: 220, length: 50, degrees: 20 })]),
+    shape: uniteShapes([handle, bendShape(tip, { startX: 220, length: 50, degrees: 20 })]),
     view: { tilt: 36, yaw: 0 },
     wideDetail: { target: 'tip', width: 60, view: 'overview' },
     closeDetail: { target: 'tip', width: 36, view: 'tip' },
@@ -76,7 +81,11 @@ function createSimsSound(): InstrumentModel {
     (distance, x) =>
       distance + clamp((graduation.halfWidth - measureMarkDistance(x)) * 0.6, 0, graduation.depth),
   );
-  const graduated = paint(grooved, 'black', (x) => measureMarkDistance(x) < graduation.halfWidth);
+  const graduated = paintShape(
+    grooved,
+    'black',
+    (x) => measureMarkDistance(x) < graduation.halfWidth,
+  );
   const bulb = createEllipsoid({ size: { x: 6.5, y: 4.2, z: 4.2 }, center: { x: tipX - 2 } });
   const handle = createLoft([
     { x: 0, width: 9, thickness: 3, roundness: 1 },
@@ -86,7 +95,7 @@ function createSimsSound(): InstrumentModel {
   ]);
   const tipBend: Bend = { startX: 262, length: 55, degrees: 26, toward: 'y' };
   return {
-    shape: bend(unite([handle, graduated, bulb], 0.4), tipBend),
+    shape: bendShape(uniteShapes([handle, graduated, bulb], 0.4), tipBend),
     wideDetail: { target: 'tip', width: 105, view: 'top' },
     closeDetail: { target: 'tip', width: 30, view: 'top' },
   };
@@ -94,7 +103,10 @@ function createSimsSound(): InstrumentModel {
 
 /** Joins two ends that were built along +x into one S-shaped instrument. */
 function joinDilatorEnds(first: Shape, second: Shape, endBend: Bend): Shape {
-  return unite([bend(first, endBend), rotate(bend(second, endBend), 'z', 180)]);
+  return uniteShapes([
+    bendShape(first, endBend),
+    rotateShape(bendShape(second, endBend), 'z', 180),
+  ]);
 }
 
 /** A smooth S-curved rod of constant diameter with short, blunt ends. */

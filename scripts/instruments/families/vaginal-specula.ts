@@ -3,14 +3,14 @@ import {
   createRibbon,
   createSphere,
   createTube,
-  hollow,
-  mirror,
-  mirrorPair,
-  rotate,
-  scale,
-  translate,
-  trim,
-  unite,
+  hollowShape,
+  mirrorShape,
+  createMirroredPair,
+  rotateShape,
+  scaleShape,
+  translateShape,
+  trimShape,
+  uniteShapes,
   type InstrumentFamily,
   type InstrumentModel,
   type Shape,
@@ -29,8 +29,8 @@ function createDuckbillBlade(): Shape {
       { x: 90, radius: 18 },
     ],
   });
-  const shell = hollow(scale(body, { x: 1, y: 1, z: 0.72 }), 1.1);
-  return trim(shell, (x, _y, z) => Math.max(-x, z), 0.6);
+  const shell = hollowShape(scaleShape(body, { x: 1, y: 1, z: 0.72 }), 1.1);
+  return trimShape(shell, (x, _y, z) => Math.max(-x, z), 0.6);
 }
 
 /** U-shaped yoke and handle, built along -x from the blade pivots at x = 0. */
@@ -62,11 +62,11 @@ function createGravesHandle(): Shape {
   });
   const screw = createThumbscrew({ length: 11, rodRadius: 2, knobRadius: 7 });
   const pivot = createSphere({ radius: 2.8, center: { y: 22.5 } });
-  return unite([
-    mirrorPair(unite([fork, pivot]), 'y'),
+  return uniteShapes([
+    createMirroredPair(uniteShapes([fork, pivot]), 'y'),
     slide,
     handle,
-    translate(rotate(screw, 'y', 90), { x: -60, z: 6 }),
+    translateShape(rotateShape(screw, 'y', 90), { x: -60, z: 6 }),
   ]);
 }
 
@@ -74,7 +74,9 @@ function createGravesHandle(): Shape {
 function createGraves(): InstrumentModel {
   const pivot = { x: 2, z: 12 };
   const lowerBlade = createDuckbillBlade();
-  const upperBlade = translate(rotate(mirror(lowerBlade, 'z'), 'y', -11), { z: pivot.z - 3 });
+  const upperBlade = translateShape(rotateShape(mirrorShape(lowerBlade, 'z'), 'y', -11), {
+    z: pivot.z - 3,
+  });
   const lever = createRibbon({
     widthAxis: 'y',
     endRadius: 7,
@@ -88,12 +90,12 @@ function createGraves(): InstrumentModel {
   });
   const lockingScrew = createThumbscrew({ length: 36, rodRadius: 1.6, knobRadius: 6, knobX: 10 });
   return {
-    shape: unite([
+    shape: uniteShapes([
       lowerBlade,
       upperBlade,
-      translate(rotate(createGravesHandle(), 'y', -68), pivot),
+      translateShape(rotateShape(createGravesHandle(), 'y', -68), pivot),
       lever,
-      translate(rotate(lockingScrew, 'y', 22), { x: -38, y: -21, z: 7 }),
+      translateShape(rotateShape(lockingScrew, 'y', 22), { x: -38, y: -21, z: 7 }),
     ]),
     view: { tilt: 74, yaw: -8 },
     wideDetail: { target: { x: 42, z: 10 }, width: 175, view: { tilt: 62, yaw: -22 } },
@@ -119,9 +121,9 @@ function createAuvard(): InstrumentModel {
     ],
   });
   // The cut follows the parabolic camber of the trough, which continues through the weight.
-  const ball = trim(createEllipsoid(weight), (_x, y, z) => (z - 0.058 * y * y) * 0.45, 1.5);
+  const ball = trimShape(createEllipsoid(weight), (_x, y, z) => (z - 0.058 * y * y) * 0.45, 1.5);
   return {
-    shape: unite([trough, ball], 2),
+    shape: uniteShapes([trough, ball], 2),
     view: { tilt: 56, yaw: 26 },
     wideDetail: { target: { x: 160, z: -32 }, width: 340, view: { tilt: 74, yaw: -48 } },
     closeDetail: { target: weight.center, width: 135, view: { tilt: 42, yaw: 40 } },

@@ -6,11 +6,11 @@ import {
   createRibbon,
   createSerratedClamp,
   createTransversePattern,
-  engrave,
-  paint,
-  rotate,
-  trim,
-  unite,
+  engraveShape,
+  paintShape,
+  rotateShape,
+  trimShape,
+  uniteShapes,
   type Bend,
   type Hinge,
   type InstrumentFamily,
@@ -78,12 +78,12 @@ function createFogarty(): InstrumentModel {
       { x: insertStartX + 5, y: 3.9, width: 3.2, thickness: 4.6, roundness: 0.6 },
       { x: jawLength, y: 3.6, width: 2.4, thickness: 4.2, roundness: 0.9 },
     ],
-    modifyJaw: (member) => unite([member, paint(pad, 'black')]),
+    modifyJaw: (member) => uniteShapes([member, paintShape(pad, 'black')]),
     bends: [{ startX: 14, length: 8, degrees: 25 }],
   });
   return createJawModel(clamp, {
     openingDegrees: 7,
-    wideDetail: { shape: clamp.open(6), width: 84, view: 'top' },
+    wideDetail: { shape: clamp.createOpenShape(6), width: 84, view: 'top' },
     closeDetail: { width: 50 },
   });
 }
@@ -107,23 +107,25 @@ function createBulldog(): InstrumentModel {
       { x: jawStartX + 3, y: 1.5, width: 3.8 },
     ],
   });
-  const grip = engrave(body, {
+  const grip = engraveShape(body, {
     pattern: createTransversePattern({ pitch: 1.4, depth: 0.3 }),
     startX: 18,
     endX: 34,
   });
-  const lappedBody = trim(grip, (x, _y, z) => Math.min(0.1 - z, 5.5 - Math.abs(x - crossingX - 1)));
+  const lappedBody = trimShape(grip, (x, _y, z) =>
+    Math.min(0.1 - z, 5.5 - Math.abs(x - crossingX - 1)),
+  );
   const blank = createLoft([
     { x: jawStartX, y: 1, width: 4, thickness: 4 },
     { x: length, y: 0.4, width: 3, thickness: 3.2, roundness: 1 },
   ]);
   const createHalf = (isMating: boolean) => {
-    const jaw = trim(blank, (x, y, z) => (DEBAKEY_PATTERN(x, z, isMating) - 0.1 - y) * 0.6);
-    return unite([lappedBody, jaw], 0.4);
+    const jaw = trimShape(blank, (x, y, z) => (DEBAKEY_PATTERN(x, z, isMating) - 0.1 - y) * 0.6);
+    return uniteShapes([lappedBody, jaw], 0.4);
   };
   const half = createHalf(false);
   return {
-    shape: unite([half, rotate(createHalf(true), 'x', 180)]),
+    shape: uniteShapes([half, rotateShape(createHalf(true), 'x', 180)]),
     wideDetail: { target: { x: length / 2 }, width: 88, view: { tilt: 48, yaw: -16 } },
     closeDetail: { shape: half, target: 'tip', width: 22, view: 'side' },
   };

@@ -15,7 +15,7 @@ const CULLING_DISTANCE = 2.5;
 const DEFAULT_EDGE_BLEND = 0.15;
 
 /** Joins `parts`; `blend` is the size of the fillet between them. */
-export function unite(parts: readonly Shape[], blend = 0): Shape {
+export function uniteShapes(parts: readonly Shape[], blend = 0): Shape {
   const boxes = packBounds(parts.map(({ bounds }) => bounds));
   const fields = parts.map((part) => part.measureDistance);
   const measureDistance: Field<number> = (x, y, z) => {
@@ -53,7 +53,7 @@ export function unite(parts: readonly Shape[], blend = 0): Shape {
 }
 
 /** Removes `cutter` from `shape`; `blend` rounds the cut edge. */
-export function subtract(shape: Shape, cutter: Shape, blend = DEFAULT_EDGE_BLEND): Shape {
+export function subtractShape(shape: Shape, cutter: Shape, blend = DEFAULT_EDGE_BLEND): Shape {
   const cutterBox = packBounds([cutter.bounds]);
   return modifyDistance(shape, (distance, x, y, z) => {
     const boundsDistance = measureBoundsDistance(cutterBox, 0, x, y, z);
@@ -63,13 +63,17 @@ export function subtract(shape: Shape, cutter: Shape, blend = DEFAULT_EDGE_BLEND
 }
 
 /** Keeps the part of `shape` where `measureCut` is negative: `(x, y, z) => z` keeps z < 0. */
-export function trim(shape: Shape, measureCut: Field<number>, blend = DEFAULT_EDGE_BLEND): Shape {
+export function trimShape(
+  shape: Shape,
+  measureCut: Field<number>,
+  blend = DEFAULT_EDGE_BLEND,
+): Shape {
   return modifyDistance(shape, (distance, x, y, z) =>
     smoothMax(distance, measureCut(x, y, z), blend),
   );
 }
 
 /** Removes the interior and leaves a wall of thickness `wall` inside the original surface. */
-export function hollow(shape: Shape, wall: number): Shape {
+export function hollowShape(shape: Shape, wall: number): Shape {
   return modifyDistance(shape, (distance) => Math.abs(distance + wall / 2) - wall / 2);
 }

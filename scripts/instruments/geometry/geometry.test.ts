@@ -1,11 +1,11 @@
-import { subtract, unite } from './booleans';
+import { subtractShape, uniteShapes } from './booleans';
 import { createLoft } from './loft';
 import { createLathe, createPlate } from './outlines';
 import { createTransversePattern } from './patterns';
 import { createBox, createLoop, createSphere } from './primitives';
-import { paint, type Shape } from './shape';
+import { paintShape, type Shape } from './shape';
 import { createRibbon, createTube } from './sweeps';
-import { bend, rotate } from './transforms';
+import { bendShape, rotateShape } from './transforms';
 import { sampleVolume } from './volume';
 
 const rod = createTube({ radius: 1, path: [{ x: 0 }, { x: 40 }] });
@@ -78,12 +78,12 @@ describe('sweeps', () => {
 
 describe('transforms', () => {
   test('rotation about z turns +x to +y', () => {
-    expect(rotate(rod, 'z', 90).measureDistance(0, 35, 0)).toBeCloseTo(-1);
+    expect(rotateShape(rod, 'z', 90).measureDistance(0, 35, 0)).toBeCloseTo(-1);
   });
 
   test('a 90 degree bend preserves arc length and extends the bounds', () => {
     const arcLength = 5 * Math.PI;
-    const bent = bend(rod, { startX: 10, length: arcLength, degrees: 90 });
+    const bent = bendShape(rod, { startX: 10, length: arcLength, degrees: 90 });
     const tipZ = 10 + (30 - arcLength) + 1;
     expect(bent.measureDistance(20, 0, tipZ)).toBeCloseTo(0);
     expect(bent.bounds.max.z).toBeGreaterThanOrEqual(tipZ);
@@ -94,12 +94,12 @@ describe('booleans', () => {
   const sphere = createSphere({ radius: 3, center: { x: 40 } });
 
   test('a union reports the material of the nearest part', () => {
-    const union = unite([rod, paint(sphere, 'gold')]);
+    const union = uniteShapes([rod, paintShape(sphere, 'gold')]);
     expect([union.getMaterial(5, 1, 0), union.getMaterial(43, 0, 0)]).toEqual(['steel', 'gold']);
   });
 
   test('culling never overestimates the distance of a union', () => {
-    const union = unite([rod, sphere]);
+    const union = uniteShapes([rod, sphere]);
     for (let x = -20; x <= 60; x += 2) {
       const exact = Math.min(rod.measureDistance(x, 6, 4), sphere.measureDistance(x, 6, 4));
       expect(union.measureDistance(x, 6, 4)).toBeLessThanOrEqual(exact + 1e-9);
@@ -107,7 +107,7 @@ describe('booleans', () => {
   });
 
   test('subtraction removes the interior of the cutter', () => {
-    expect(subtract(rod, sphere).measureDistance(39, 0, 0)).toBeGreaterThan(0);
+    expect(subtractShape(rod, sphere).measureDistance(39, 0, 0)).toBeGreaterThan(0);
   });
 });
 

@@ -21,7 +21,7 @@ function createInterpolator(xs: readonly number[], values: readonly number[]) {
   const secants = xs
     .slice(1)
     .map((x, index) => (values[index + 1]! - values[index]!) / (x - xs[index]!));
-  const slopes = xs.map((_, index) => {
+  const slopes = xs.map((_item, index) => {
     const before = secants[index - 1] ?? secants[index]!;
     const after = secants[index] ?? before;
     return before * after <= 0 ? 0 : (2 * before * after) / (before + after);
@@ -47,17 +47,17 @@ export function createLoft(stations: readonly LoftStation[], crown = 0.1): Shape
   const endX = xs[xs.length - 1]!;
   const segmentCount = Math.ceil((endX - startX) * SAMPLES_PER_MILLIMETER);
   const spacing = (endX - startX) / segmentCount;
-  const tabulate = (getValue: (station: LoftStation) => number) => {
-    const evaluate = createInterpolator(xs, stations.map(getValue));
-    return Float64Array.from({ length: segmentCount + 2 }, (_, index) =>
-      evaluate(startX + index * spacing),
+  const tabulateStations = (getValue: (station: LoftStation) => number) => {
+    const getInterpolatedValue = createInterpolator(xs, stations.map(getValue));
+    return Float64Array.from({ length: segmentCount + 2 }, (_item, index) =>
+      getInterpolatedValue(startX + index * spacing),
     );
   };
-  const centers = tabulate(({ y = 0 }) => y);
-  const halfWidths = tabulate(({ width }) => width / 2);
-  const halfThicknesses = tabulate(({ thickness }) => thickness / 2);
-  const roundnesses = tabulate(({ roundness = DEFAULT_ROUNDNESS }) => roundness);
-  const cosines = centers.map((_, index) => {
+  const centers = tabulateStations(({ y = 0 }) => y);
+  const halfWidths = tabulateStations(({ width }) => width / 2);
+  const halfThicknesses = tabulateStations(({ thickness }) => thickness / 2);
+  const roundnesses = tabulateStations(({ roundness = DEFAULT_ROUNDNESS }) => roundness);
+  const cosines = centers.map((_item, index) => {
     const start = Math.min(index, segmentCount);
     return 1 / Math.hypot(1, (centers[start + 1]! - centers[start]!) / spacing);
   });

@@ -7,7 +7,7 @@ export function clampToPositive(value: number): number {
   return (value + Math.abs(value)) * 0.5;
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateValue(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 

@@ -1,6 +1,12 @@
 import { mixPoints, sampleFillet, sampleSpline, type CurvePoint } from './curves';
 import { clamp, readTable } from './math';
-import { dot, measureLength, normalize, subtractVectors, type Vector } from './vector';
+import {
+  getDotProduct,
+  measureLength,
+  normalizeVector,
+  subtractVectors,
+  type Vector,
+} from './vector';
 
 const SAMPLE_SPACING = 0.15;
 const FILLET_RADIANS_PER_SAMPLE = 0.015;
@@ -34,8 +40,8 @@ export function createPath(points: readonly CurvePoint[], bendRadius?: number): 
   const polyline = bendRadius ? filletPolyline(points, bendRadius) : sampleSpline(points);
   const { samples, length } = resampleByArcLength(polyline);
   const last = samples.length - 1;
-  const tangents = samples.map((_, index) =>
-    normalize(
+  const tangents = samples.map((_item, index) =>
+    normalizeVector(
       subtractVectors(samples[Math.min(index + 1, last)]!, samples[Math.max(index - 1, 0)]!),
     ),
   );
@@ -75,7 +81,7 @@ function resampleByArcLength(polyline: readonly CurvePoint[]) {
   if (!(length > 0)) throw new RangeError(`path length must be positive, got ${length}`);
   const segmentCount = Math.ceil(length / SAMPLE_SPACING);
   let source = 0;
-  const samples = Array.from({ length: segmentCount + 1 }, (_, index) => {
+  const samples = Array.from({ length: segmentCount + 1 }, (_item, index) => {
     const arcLength = (length * index) / segmentCount;
     while (source < polyline.length - 2 && arcLengths[source + 1]! < arcLength) source++;
     const span = arcLengths[source + 1]! - arcLengths[source]! || 1;
@@ -92,11 +98,11 @@ function listChords(samples: readonly Vector[], tangents: readonly Vector[]) {
   const chords = [];
   let startIndex = 0;
   for (let index = 1; index < samples.length; index++) {
-    const hasTurned = dot(tangents[startIndex]!, tangents[index]!) < CHORD_MIN_COSINE;
+    const hasTurned = getDotProduct(tangents[startIndex]!, tangents[index]!) < CHORD_MIN_COSINE;
     // The sag term keeps the chord of a long straight run from cutting into the bend after it.
     const start = samples[startIndex]!;
     const span = subtractVectors(samples[index]!, start);
-    const sag = (1 - dot(normalize(span), tangents[index]!)) * measureLength(span);
+    const sag = (1 - getDotProduct(normalizeVector(span), tangents[index]!)) * measureLength(span);
     if (!hasTurned && sag < 0.25 && index < samples.length - 1) continue;
     chords.push({
       startX: start.x,
@@ -105,7 +111,7 @@ function listChords(samples: readonly Vector[], tangents: readonly Vector[]) {
       spanX: span.x,
       spanY: span.y,
       spanZ: span.z,
-      inverseSquaredLength: 1 / dot(span, span),
+      inverseSquaredLength: 1 / getDotProduct(span, span),
       startIndex,
       count: index - startIndex,
     });

@@ -68,7 +68,7 @@ const ENGRAVING_FADE_LENGTH = 0.4;
 const ENGRAVING_INFLUENCE_DISTANCE = 2;
 
 /** Cuts `pattern` into every face of `shape` between `startX` and `endX`, as on a grip. */
-export function engrave(shape: Shape, options: EngravingOptions): Shape {
+export function engraveShape(shape: Shape, options: EngravingOptions): Shape {
   const { pattern, startX, endX, across = 'y', radius = shape.bounds.max.z } = options;
   return modifyDistance(shape, (distance, x, y, z) => {
     const strength = Math.min(x - startX, endX - x, ENGRAVING_FADE_LENGTH) / ENGRAVING_FADE_LENGTH;

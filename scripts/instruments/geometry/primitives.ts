@@ -1,8 +1,14 @@
-import { hollow, trim } from './booleans';
+import { hollowShape, trimShape } from './booleans';
 import { clamp, intersectSlabs } from './math';
 import { computeBounds, createShape, type Field, type Shape } from './shape';
-import { translate } from './transforms';
-import { addScaled, measureLength, normalize, subtractVectors, toVector } from './vector';
+import { translateShape } from './transforms';
+import {
+  addScaledVector,
+  measureLength,
+  normalizeVector,
+  subtractVectors,
+  toVector,
+} from './vector';
 import type { Point, Vector } from './vector';
 
 /** Signed distance to a slab without limits, for the unused argument of `intersectSlabs`. */
@@ -13,8 +19,11 @@ function createCenteredShape(
   center: Point | undefined,
   field: Field<number>,
 ): Shape {
-  const shape = createShape(computeBounds([halfSize, addScaled(halfSize, halfSize, -2)]), field);
-  return center ? translate(shape, center) : shape;
+  const shape = createShape(
+    computeBounds([halfSize, addScaledVector(halfSize, halfSize, -2)]),
+    field,
+  );
+  return center ? translateShape(shape, center) : shape;
 }
 
 interface BoxOptions {
@@ -65,9 +74,9 @@ interface CupOptions {
 
 /** Half of an ellipsoidal shell, open toward +z. */
 export function createCup({ length, width, depth, wall, center = {} }: CupOptions): Shape {
-  const shell = hollow(createEllipsoid({ size: { x: length, y: width, z: 2 * depth } }), wall);
-  return translate(
-    trim(shell, (_x, _y, z) => z, wall / 3),
+  const shell = hollowShape(createEllipsoid({ size: { x: length, y: width, z: 2 * depth } }), wall);
+  return translateShape(
+    trimShape(shell, (_x, _y, z) => z, wall / 3),
     center,
   );
 }
@@ -134,7 +143,7 @@ function createAxialShape(
   const start = toVector(from);
   const axis = subtractVectors(toVector(to), start);
   const length = measureLength(axis);
-  const direction = normalize(axis);
+  const direction = normalizeVector(axis);
   return createShape(computeBounds([start, toVector(to)], radius), (x, y, z) => {
     const dx = x - start.x;
     const dy = y - start.y;

@@ -73,7 +73,7 @@ export function measureBoundsDistance(
 }
 
 /** Applies `material` to the whole shape, or only where `isPainted` returns true. */
-export function paint(shape: Shape, material: Material, isPainted?: Field<boolean>): Shape {
+export function paintShape(shape: Shape, material: Material, isPainted?: Field<boolean>): Shape {
   return {
     measureDistance: shape.measureDistance,
     getMaterial: (x, y, z) =>

@@ -2,7 +2,13 @@ import { intersectSlabs, readTable } from './math';
 import { createPath, createTable, createVectorTables } from './path';
 import { UNBOUNDED_SLAB } from './primitives';
 import { computeBounds, createShape, type Shape } from './shape';
-import { addScaled, cross, dot, normalize, toVector } from './vector';
+import {
+  addScaledVector,
+  getCrossProduct,
+  getDotProduct,
+  normalizeVector,
+  toVector,
+} from './vector';
 import type { Axis, Point, Vector } from './vector';
 
 export interface TubePoint extends Point {
@@ -81,11 +87,13 @@ const WIDTH_DIRECTIONS: Record<Axis, Point> = { x: { x: 1 }, y: { y: -1 }, z: { 
 
 function transportWidthDirection(tangents: readonly Vector[], widthAxis: Axis): Vector[] {
   let direction = toVector(WIDTH_DIRECTIONS[widthAxis]);
-  if (Math.abs(dot(direction, tangents[0]!)) > 0.99) {
+  if (Math.abs(getDotProduct(direction, tangents[0]!)) > 0.99) {
     throw new RangeError(`widthAxis "${widthAxis}" is parallel to the start of the path`);
   }
   return tangents.map((tangent) => {
-    direction = normalize(addScaled(direction, tangent, -dot(direction, tangent)));
+    direction = normalizeVector(
+      addScaledVector(direction, tangent, -getDotProduct(direction, tangent)),
+    );
     return direction;
   });
 }
@@ -117,7 +125,9 @@ export function createRibbon(options: RibbonOptions): Shape {
     bendRadius,
   );
   const widthDirections = transportWidthDirection(tangents, widthAxis);
-  const normals = widthDirections.map((direction, index) => cross(direction, tangents[index]!));
+  const normals = widthDirections.map((direction, index) =>
+    getCrossProduct(direction, tangents[index]!),
+  );
   const widthTables = createVectorTables(widthDirections);
   const normalTables = createVectorTables(normals);
   const halfWidths = createTable(samples, ({ width }) => width / 2);
@@ -125,8 +135,8 @@ export function createRibbon(options: RibbonOptions): Shape {
   const cambers = createTable(samples, ({ camber }) => camber);
   const hullPoints = samples.flatMap((sample, index) =>
     [-0.5, 0.5].flatMap((side) => {
-      const edge = addScaled(sample, widthDirections[index]!, side * sample.width);
-      return [edge, addScaled(edge, normals[index]!, sample.camber)];
+      const edge = addScaledVector(sample, widthDirections[index]!, side * sample.width);
+      return [edge, addScaledVector(edge, normals[index]!, sample.camber)];
     }),
   );
   const local = { fromStart: 0, fromEnd: 0, across: 0, normal: 0, halfWidth: 0, halfThickness: 0 };

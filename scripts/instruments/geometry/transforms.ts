@@ -1,5 +1,5 @@
-import { unite } from './booleans';
-import { interpolate, toRadians } from './math';
+import { uniteShapes } from './booleans';
+import { interpolateValue, toRadians } from './math';
 import {
   computeBounds,
   getDefaultMaterial,
@@ -8,7 +8,14 @@ import {
   type Field,
   type Shape,
 } from './shape';
-import { addScaled, dot, toVector, type Axis, type Point, type Vector } from './vector';
+import {
+  addScaledVector,
+  getDotProduct,
+  toVector,
+  type Axis,
+  type Point,
+  type Vector,
+} from './vector';
 
 type FieldWarp = <Value>(field: Field<Value>) => Field<Value>;
 
@@ -24,9 +31,9 @@ function warpShape(shape: Shape, bounds: Bounds, warp: FieldWarp): Shape {
 /** Maps the x, y and z axes of `shape` to the orthonormal vectors `u`, `v` and `w`. */
 function changeBasis(shape: Shape, u: Vector, v: Vector, w: Vector): Shape {
   const corners = listCorners(shape.bounds).map((corner) => ({
-    x: dot(corner, { x: u.x, y: v.x, z: w.x }),
-    y: dot(corner, { x: u.y, y: v.y, z: w.y }),
-    z: dot(corner, { x: u.z, y: v.z, z: w.z }),
+    x: getDotProduct(corner, { x: u.x, y: v.x, z: w.x }),
+    y: getDotProduct(corner, { x: u.y, y: v.y, z: w.y }),
+    z: getDotProduct(corner, { x: u.z, y: v.z, z: w.z }),
   }));
   const matrix = Float64Array.from([u, v, w].flatMap(({ x, y, z }) => [x, y, z]));
   return warpShape(
@@ -41,9 +48,11 @@ function changeBasis(shape: Shape, u: Vector, v: Vector, w: Vector): Shape {
   );
 }
 
-export function translate(shape: Shape, offset: Point): Shape {
+export function translateShape(shape: Shape, offset: Point): Shape {
   const { x: dx, y: dy, z: dz } = toVector(offset);
-  const corners = listCorners(shape.bounds).map((corner) => addScaled(corner, toVector(offset), 1));
+  const corners = listCorners(shape.bounds).map((corner) =>
+    addScaledVector(corner, toVector(offset), 1),
+  );
   return warpShape(
     shape,
     computeBounds(corners),
@@ -52,10 +61,10 @@ export function translate(shape: Shape, offset: Point): Shape {
 }
 
 /** Right-handed rotation: about z turns +x to +y, about y turns +x to -z, about x turns +y to +z. */
-export function rotate(shape: Shape, axis: Axis, degrees: number, pivot?: Point): Shape {
+export function rotateShape(shape: Shape, axis: Axis, degrees: number, pivot?: Point): Shape {
   if (pivot) {
-    const centered = translate(shape, addScaled(toVector({}), toVector(pivot), -1));
-    return translate(rotate(centered, axis, degrees), pivot);
+    const centered = translateShape(shape, addScaledVector(toVector({}), toVector(pivot), -1));
+    return translateShape(rotateShape(centered, axis, degrees), pivot);
   }
   const cosine = Math.cos(toRadians(degrees));
   const sine = Math.sin(toRadians(degrees));
@@ -69,18 +78,18 @@ export function rotate(shape: Shape, axis: Axis, degrees: number, pivot?: Point)
 }
 
 /** Negates the `axis` coordinate. */
-export function mirror(shape: Shape, axis: Axis): Shape {
+export function mirrorShape(shape: Shape, axis: Axis): Shape {
   const getBasis = (other: Axis) => toVector({ [other]: other === axis ? -1 : 1 });
   return changeBasis(shape, getBasis('x'), getBasis('y'), getBasis('z'));
 }
 
 /** Returns `shape` together with its mirror image. */
-export function mirrorPair(shape: Shape, axis: Axis, blend = 0): Shape {
-  return unite([shape, mirror(shape, axis)], blend);
+export function createMirroredPair(shape: Shape, axis: Axis, blend = 0): Shape {
+  return uniteShapes([shape, mirrorShape(shape, axis)], blend);
 }
 
 /** Scales about the origin, uniformly or per axis; omitted axes keep their size. */
-export function scale(shape: Shape, factor: number | Point): Shape {
+export function scaleShape(shape: Shape, factor: number | Point): Shape {
   const factors = typeof factor === 'number' ? { x: factor, y: factor, z: factor } : factor;
   const { x: sx = 1, y: sy = 1, z: sz = 1 } = factors;
   const smallestFactor = Math.min(sx, sy, sz);
@@ -103,19 +112,21 @@ interface RepeatOptions {
   isCentered?: boolean;
 }
 
-export function repeat(shape: Shape, { count, step, isCentered }: RepeatOptions): Shape {
+export function repeatShape(shape: Shape, { count, step, isCentered }: RepeatOptions): Shape {
   const firstIndex = isCentered ? (1 - count) / 2 : 0;
-  return unite(
-    Array.from({ length: count }, (_, index) =>
-      translate(shape, addScaled(toVector({}), toVector(step), firstIndex + index)),
+  return uniteShapes(
+    Array.from({ length: count }, (_item, index) =>
+      translateShape(shape, addScaledVector(toVector({}), toVector(step), firstIndex + index)),
     ),
   );
 }
 
 /** Returns `count` copies at equal angles around `axis`. */
-export function repeatAround(shape: Shape, axis: Axis, count: number): Shape {
-  return unite(
-    Array.from({ length: count }, (_, index) => rotate(shape, axis, (360 * index) / count)),
+export function repeatAroundAxis(shape: Shape, axis: Axis, count: number): Shape {
+  return uniteShapes(
+    Array.from({ length: count }, (_item, index) =>
+      rotateShape(shape, axis, (360 * index) / count),
+    ),
   );
 }
 
@@ -131,7 +142,7 @@ export interface Bend {
 const BEND_BOUNDS_SAMPLE_COUNT = 200;
 
 /** Bends a shape that lies along x. Each `startX` refers to the unbent shape. */
-export function bend(shape: Shape, ...bends: readonly Bend[]): Shape {
+export function bendShape(shape: Shape, ...bends: readonly Bend[]): Shape {
   return bends
     .filter(({ degrees }) => degrees !== 0)
     .sort((a, b) => b.startX - a.startX)
@@ -158,8 +169,8 @@ function applyBend(shape: Shape, { startX, length, degrees, toward = 'z' }: Bend
     };
   };
   const { min, max } = shape.bounds;
-  const hullPoints = Array.from({ length: BEND_BOUNDS_SAMPLE_COUNT + 1 }, (_, index) => {
-    const x = interpolate(min.x, max.x, index / BEND_BOUNDS_SAMPLE_COUNT);
+  const hullPoints = Array.from({ length: BEND_BOUNDS_SAMPLE_COUNT + 1 }, (_item, index) => {
+    const x = interpolateValue(min.x, max.x, index / BEND_BOUNDS_SAMPLE_COUNT);
     return [bendPoint({ ...min, x }), bendPoint({ ...max, x })];
   });
 

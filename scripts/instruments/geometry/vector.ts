@@ -10,7 +10,7 @@ export function toVector({ x = 0, y = 0, z = 0 }: Point): Vector {
 }
 
 /** Returns `origin + direction * factor`. */
-export function addScaled(origin: Vector, direction: Vector, factor: number): Vector {
+export function addScaledVector(origin: Vector, direction: Vector, factor: number): Vector {
   return {
     x: origin.x + direction.x * factor,
     y: origin.y + direction.y * factor,
@@ -19,22 +19,22 @@ export function addScaled(origin: Vector, direction: Vector, factor: number): Ve
 }
 
 export function subtractVectors(a: Vector, b: Vector): Vector {
-  return addScaled(a, b, -1);
+  return addScaledVector(a, b, -1);
 }
 
-export function dot(a: Vector, b: Vector): number {
+export function getDotProduct(a: Vector, b: Vector): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
-export function cross(a: Vector, b: Vector): Vector {
+export function getCrossProduct(a: Vector, b: Vector): Vector {
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }
 
 export function measureLength(vector: Vector): number {
-  return Math.sqrt(dot(vector, vector));
+  return Math.sqrt(getDotProduct(vector, vector));
 }
 
-export function normalize(vector: Vector): Vector {
+export function normalizeVector(vector: Vector): Vector {
   const length = measureLength(vector) || 1;
   return { x: vector.x / length, y: vector.y / length, z: vector.z / length };
 }

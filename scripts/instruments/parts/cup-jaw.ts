@@ -1,4 +1,11 @@
-import { createBox, createLoft, modifyDistance, subtract, trim, type Shape } from '../modeling';
+import {
+  createBox,
+  createLoft,
+  modifyDistance,
+  subtractShape,
+  trimShape,
+  type Shape,
+} from '../modeling';
 
 interface CupJawOptions {
   length: number;
@@ -35,8 +42,8 @@ export function createCupJaw({ length, root, cup }: CupJawOptions): Shape {
     center,
     edgeRadius: Math.min(cup.depth - rimWidth * 1.5, cup.width / 2 - rimWidth),
   });
-  return subtract(
-    trim(roundedBody, (_x, y) => 0.03 - y, 0.05),
+  return subtractShape(
+    trimShape(roundedBody, (_x, y) => 0.03 - y, 0.05),
     cavity,
     0.05,
   );

@@ -1,7 +1,7 @@
 import {
   createThumbForcepsModel,
   createTooth,
-  unite,
+  uniteShapes,
   type Bend,
   type InstrumentModel,
   type RibbonPoint,
@@ -74,7 +74,7 @@ export function createTipTeethModifier(options: TipTeethOptions) {
   const { tipX, centerY, toothCount, toothRadius, toothHeight } = options;
   return (limb: Shape, isMating: boolean): Shape => {
     const count = isMating ? toothCount - 1 : toothCount;
-    const teeth = Array.from({ length: count }, (_, index) => {
+    const teeth = Array.from({ length: count }, (_item, index) => {
       const z = (index - (count - 1) / 2) * toothRadius * 1.9;
       return createTooth({
         base: { x: tipX - toothRadius * 0.9, y: centerY, z },
@@ -83,6 +83,6 @@ export function createTipTeethModifier(options: TipTeethOptions) {
         apexRadius: 0.07,
       });
     });
-    return unite([limb, ...teeth], 0.15);
+    return uniteShapes([limb, ...teeth], 0.15);
   };
 }

@@ -1,10 +1,10 @@
 import {
   createPlate,
   createTube,
-  hollow,
-  mirrorPair,
-  paint,
-  unite,
+  hollowShape,
+  createMirroredPair,
+  paintShape,
+  uniteShapes,
   type Shape,
   type TubePoint,
   type View,
@@ -41,7 +41,7 @@ export function createGripHandle(): Shape {
       { x: 40, y: 14, cornerRadius: 200 },
     ],
   });
-  return paint(hollow(body, 1.2), 'satin');
+  return paintShape(hollowShape(body, 1.2), 'satin');
 }
 
 interface LoopHandleOptions {
@@ -64,7 +64,7 @@ export function createLoopHandle({ length, width, rodRadius }: LoopHandleOptions
       { x: length },
     ],
   });
-  return mirrorPair(side, 'y');
+  return createMirroredPair(side, 'y');
 }
 
 interface RakeOptions {
@@ -80,7 +80,7 @@ interface RakeOptions {
 /** Prongs that branch from a shaft at the origin. */
 export function createRake(options: RakeOptions): Shape {
   const { prongCount, spacing, forkLength, rootRadius, prongPath } = options;
-  const prongs = Array.from({ length: prongCount }, (_, index) => {
+  const prongs = Array.from({ length: prongCount }, (_item, index) => {
     const y = (index - (prongCount - 1) / 2) * spacing;
     return createTube({
       radius: rootRadius,
@@ -93,5 +93,5 @@ export function createRake(options: RakeOptions): Shape {
       ],
     });
   });
-  return unite(prongs, rootRadius * 0.5);
+  return uniteShapes(prongs, rootRadius * 0.5);
 }

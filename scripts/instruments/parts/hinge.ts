@@ -1,13 +1,13 @@
-import { subtract, unite } from '../geometry/booleans';
+import { subtractShape, uniteShapes } from '../geometry/booleans';
 import { intersectSlabs } from '../geometry/math';
 import { createBox, UNBOUNDED_SLAB } from '../geometry/primitives';
 import { computeBounds, createShape, type Shape } from '../geometry/shape';
-import { bend, rotate, type Bend } from '../geometry/transforms';
+import { bendShape, rotateShape, type Bend } from '../geometry/transforms';
 import type { DetailView, InstrumentModel } from '../model';
 
 /** Two crossing members that pivot about the z axis. */
 export interface Hinge {
-  open: (degrees: number) => Shape;
+  createOpenShape: (degrees: number) => Shape;
   /** The first member alone; the `side` view shows the face of its jaw. */
   half: Shape;
 }
@@ -28,7 +28,7 @@ const SEAM_RADIUS = 16;
 
 /** Joins two members and leaves a visible gap where they overlap around the pivot. */
 function joinWithSeam(first: Shape, second: Shape): Shape {
-  const { measureDistance, getMaterial, bounds } = unite([first, second]);
+  const { measureDistance, getMaterial, bounds } = uniteShapes([first, second]);
   return {
     measureDistance: (x, y, z) => {
       if (x * x + y * y > SEAM_RADIUS * SEAM_RADIUS) return measureDistance(x, y, z);
@@ -42,16 +42,16 @@ function joinWithSeam(first: Shape, second: Shape): Shape {
 }
 
 export function createHinge({ createHalf, bends = [], fixedParts = [] }: HingeOptions): Hinge {
-  const half = bend(createHalf(false), ...bends);
-  const matingHalf = bend(rotate(createHalf(true), 'x', 180), ...bends);
-  const open = (degrees: number) => {
+  const half = bendShape(createHalf(false), ...bends);
+  const matingHalf = bendShape(rotateShape(createHalf(true), 'x', 180), ...bends);
+  const createOpenShape = (degrees: number) => {
     const members = joinWithSeam(
-      rotate(half, 'z', degrees / 2),
-      rotate(matingHalf, 'z', -degrees / 2),
+      rotateShape(half, 'z', degrees / 2),
+      rotateShape(matingHalf, 'z', -degrees / 2),
     );
-    return fixedParts.length > 0 ? unite([members, ...fixedParts]) : members;
+    return fixedParts.length > 0 ? uniteShapes([members, ...fixedParts]) : members;
   };
-  return { open, half };
+  return { createOpenShape, half };
 }
 
 /** Slotted screw along z through the origin; `height` is its full length. */
@@ -74,7 +74,7 @@ export function createScrew({ radius, height }: { radius: number; height: number
     center: { z: height / 2 },
     edgeRadius: 0,
   });
-  return subtract(body, rotate(slot, 'z', 37), 0.05);
+  return subtractShape(body, rotateShape(slot, 'z', 37), 0.05);
 }
 
 export interface JawModelOptions {
@@ -93,7 +93,7 @@ export function createJawModel(hinge: Hinge, options: JawModelOptions = {}): Ins
   const { openingDegrees = getOpeningDegrees(OVERVIEW_RING_SPREAD, -min.x) } = options;
   const { width: closeWidth = 22 } = options.closeDetail ?? {};
   return {
-    shape: hinge.open(openingDegrees),
+    shape: hinge.createOpenShape(openingDegrees),
     wideDetail: {
       shape: hinge.half,
       target: 'tip',
@@ -102,7 +102,7 @@ export function createJawModel(hinge: Hinge, options: JawModelOptions = {}): Ins
       ...options.wideDetail,
     },
     closeDetail: {
-      shape: hinge.open(getOpeningDegrees(closeWidth * 0.35, max.x)),
+      shape: hinge.createOpenShape(getOpeningDegrees(closeWidth * 0.35, max.x)),
       target: 'tip',
       width: closeWidth,
       view: 'tip',

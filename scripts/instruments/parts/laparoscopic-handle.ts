@@ -7,12 +7,12 @@ import {
   createRibbon,
   createScrew,
   createTube,
-  engrave,
-  hollow,
-  paint,
-  rotate,
-  translate,
-  unite,
+  engraveShape,
+  hollowShape,
+  paintShape,
+  rotateShape,
+  translateShape,
+  uniteShapes,
   type Point,
   type Shape,
 } from '../modeling';
@@ -22,7 +22,7 @@ export const POLYMER_EQUIVALENT_WALL = 0.6;
 
 /** The insulated shaft, ending at x = 0. */
 export function createInsulatedShaft(): Shape {
-  return paint(
+  return paintShape(
     createCylinder({
       from: { x: -SHAFT.length },
       to: { x: 0 },
@@ -35,7 +35,7 @@ export function createInsulatedShaft(): Shape {
 
 /** Ring handle with a rotation knob, a flush port and a cautery post; its front is at x = 0. */
 export function createPistolHandle(): Shape {
-  const knob = engrave(
+  const knob = engraveShape(
     createLathe({
       cornerRadius: 2,
       profile: [
@@ -61,7 +61,7 @@ export function createPistolHandle(): Shape {
       widthAxis: 'z',
       path: path.map((point, index) => ({ ...point, width: 8, thickness: 14 - index * 3 })),
     });
-  const grips = unite(
+  const grips = uniteShapes(
     [
       body,
       createShank([
@@ -69,8 +69,8 @@ export function createPistolHandle(): Shape {
         { x: -46, y: -30 },
         { x: -54, y: -52 },
       ]),
-      translate(
-        rotate(createLoop({ length: 42, width: 24, wireWidth: 5.5, thickness: 8 }), 'z', 72),
+      translateShape(
+        rotateShape(createLoop({ length: 42, width: 24, wireWidth: 5.5, thickness: 8 }), 'z', 72),
         { x: -59, y: -72 },
       ),
       createShank([
@@ -88,8 +88,8 @@ export function createPistolHandle(): Shape {
     ],
     2.5,
   );
-  return unite([
-    paint(hollow(unite([knob, grips]), POLYMER_EQUIVALENT_WALL), 'black'),
+  return uniteShapes([
+    paintShape(hollowShape(uniteShapes([knob, grips]), POLYMER_EQUIVALENT_WALL), 'black'),
     createCylinder({ from: { x: -10 }, to: { x: 6 }, radius: 4.4 }),
     createTube({
       radius: 2.8,
@@ -100,6 +100,6 @@ export function createPistolHandle(): Shape {
       ],
     }),
     createCylinder({ from: { x: -56, y: 4 }, to: { x: -70, y: 26 }, radius: 2 }),
-    translate(createScrew({ radius: 3, height: 14.5 }), { x: -67, y: -3 }),
+    translateShape(createScrew({ radius: 3, height: 14.5 }), { x: -67, y: -3 }),
   ]);
 }

@@ -1,4 +1,4 @@
-import { createLoft, createRibbon, unite, type Shape } from '../modeling';
+import { createLoft, createRibbon, uniteShapes, type Shape } from '../modeling';
 
 interface PlierHandleOptions {
   length: number;
@@ -27,5 +27,5 @@ export function createPlierHandle({ length, spread, thickness }: PlierHandleOpti
       { x: -length * 0.37, y: 2.2, width: thickness * 0.5 },
     ],
   });
-  return unite([grip, leafSpring]);
+  return uniteShapes([grip, leafSpring]);
 }

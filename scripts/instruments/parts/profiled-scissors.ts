@@ -1,16 +1,16 @@
 import {
-  bend,
+  bendShape,
   clamp,
   createCylinder,
   createFingerRing,
   createHinge,
   createLoft,
   createScrew,
-  interpolate,
+  interpolateValue,
   RING_CENTER_INSET,
-  subtract,
-  trim,
-  unite,
+  subtractShape,
+  trimShape,
+  uniteShapes,
   type Bend,
   type Hinge,
   type LoftStation,
@@ -70,7 +70,7 @@ function interpolateEdgeY(sections: readonly BladeSection[], x: number): number 
   while (index < sections.length - 1 && x > sections[index]!.x) index++;
   const start = sections[index - 1]!;
   const end = sections[index]!;
-  return interpolate(start.edgeY, end.edgeY, clamp((x - start.x) / (end.x - start.x), 0, 1));
+  return interpolateValue(start.edgeY, end.edgeY, clamp((x - start.x) / (end.x - start.x), 0, 1));
 }
 
 function createMember(options: ProfiledScissorsOptions, blade: readonly BladeSection[]): Shape {
@@ -95,17 +95,17 @@ function createMember(options: ProfiledScissorsOptions, blade: readonly BladeSec
         y: (edgeY + spineY) / 2,
         width: spineY - edgeY,
         thickness: 2 * thickness,
-        roundness: interpolate(0.35, 1, index / blade.length),
+        roundness: interpolateValue(0.35, 1, index / blade.length),
       })),
     ],
     0.16,
   );
-  const lapped = trim(
+  const lapped = trimShape(
     body,
     (x, y, z) => Math.min(0.03 - z, (x - shoulderX + 1.1 * y + jointWidth * 0.3) * 0.67),
     0.08,
   );
-  const beveled = trim(
+  const beveled = trimShape(
     lapped,
     (x, y, z) => {
       if (x < 0) return -jointWidth;
@@ -114,7 +114,7 @@ function createMember(options: ProfiledScissorsOptions, blade: readonly BladeSec
     },
     0.1,
   );
-  return handle.ring ? unite([beveled, handle.ring], 3) : beveled;
+  return handle.ring ? uniteShapes([beveled, handle.ring], 3) : beveled;
 }
 
 /** Screw-jointed scissors with an explicit outline for each blade. */
@@ -129,13 +129,13 @@ export function createProfiledScissors(options: ProfiledScissorsOptions): Hinge 
   });
   const createHalf = (isMating: boolean) => {
     const member = createMember(options, isMating ? matingBlade : blade);
-    const angled = bend(modifyBlade?.(member, isMating) ?? member, {
+    const angled = bendShape(modifyBlade?.(member, isMating) ?? member, {
       startX: -jointWidth * 0.3,
       length: jointWidth,
       degrees: isMating ? -sideAngleDegrees : sideAngleDegrees,
       toward: 'y',
     });
-    return subtract(angled, bore, 0.05);
+    return subtractShape(angled, bore, 0.05);
   };
   return createHinge({ createHalf, bends, fixedParts: [createScrew(screw)] });
 }

@@ -1,6 +1,6 @@
 import { createTube } from '../geometry/sweeps';
 import type { Shape } from '../geometry/shape';
-import { repeat } from '../geometry/transforms';
+import { repeatShape } from '../geometry/transforms';
 
 interface ProngOptions {
   /** Where the prongs leave the jaw, heading along +x. */
@@ -22,5 +22,5 @@ export function createProngs({ base, tipX, count, spacing, radius = 0.9 }: Prong
       { x: tipX, y: -0.6, radius: 0.1 },
     ],
   });
-  return repeat(prong, { count, step: { z: spacing }, isCentered: true });
+  return repeatShape(prong, { count, step: { z: spacing }, isCentered: true });
 }

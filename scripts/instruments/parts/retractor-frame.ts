@@ -1,9 +1,9 @@
-import { unite } from '../geometry/booleans';
+import { uniteShapes } from '../geometry/booleans';
 import { evaluateTriangleWave, smoothMax } from '../geometry/math';
 import { createCylinder, createSphere } from '../geometry/primitives';
 import type { Shape } from '../geometry/shape';
 import { createRibbon, type RibbonPoint } from '../geometry/sweeps';
-import { mirror } from '../geometry/transforms';
+import { mirrorShape } from '../geometry/transforms';
 import { createScrew } from './hinge';
 import { createFingerRing } from './ring-handle';
 
@@ -46,7 +46,7 @@ function createReleaseLever(): Shape {
       { x: -39, y: -35, width: 6, thickness: 1.6 },
     ],
   });
-  return unite([lever, createSphere({ radius: 1.2, center: { x: -31.5, y: -8.2, z: 1.3 } })]);
+  return uniteShapes([lever, createSphere({ radius: 1.2, center: { x: -31.5, y: -8.2, z: 1.3 } })]);
 }
 
 interface RetractorFrameOptions {
@@ -59,13 +59,13 @@ interface RetractorFrameOptions {
 /** Ring-handled self-retaining retractor with a curved rack and a release lever. */
 export function createRetractorFrame({ armPath, createWorkingEnd }: RetractorFrameOptions): Shape {
   const arm = createRibbon({ widthAxis: 'z', roundness: 0.85, path: [...HANDLE_PATH, ...armPath] });
-  const member = unite([arm, createFingerRing({ x: -54, y: 17.6 }, -23)], 2.6);
+  const member = uniteShapes([arm, createFingerRing({ x: -54, y: 17.6 }, -23)], 2.6);
   const createSide = (isMating: boolean) =>
-    createWorkingEnd ? unite([member, createWorkingEnd(isMating)], 0.2) : member;
+    createWorkingEnd ? uniteShapes([member, createWorkingEnd(isMating)], 0.2) : member;
   const hub = createCylinder({ from: { z: -2.4 }, to: { z: 2.4 }, radius: 5.6, edgeRadius: 0.7 });
-  return unite([
+  return uniteShapes([
     createSide(false),
-    mirror(createSide(true), 'y'),
+    mirrorShape(createSide(true), 'y'),
     hub,
     createScrew({ radius: 2.3, height: 6.4 }),
     createRack(),

@@ -1,11 +1,11 @@
-import { trim, unite } from '../geometry/booleans';
+import { trimShape, uniteShapes } from '../geometry/booleans';
 import { createLoft, type LoftStation } from '../geometry/loft';
 import { smoothMax } from '../geometry/math';
 import type { SurfacePattern } from '../geometry/patterns';
 import { createTooth } from '../geometry/primitives';
-import { modifyDistance, paint, type Shape } from '../geometry/shape';
+import { modifyDistance, paintShape, type Shape } from '../geometry/shape';
 import type { RibbonPoint } from '../geometry/sweeps';
-import { repeat, type Bend } from '../geometry/transforms';
+import { repeatShape, type Bend } from '../geometry/transforms';
 import { createHinge, createScrew, type Hinge } from './hinge';
 import { createFingerRing, createRatchet, RING_CENTER_INSET } from './ring-handle';
 
@@ -50,15 +50,15 @@ function assembleClamp(
   const ring = createFingerRing({ x: ringX, y: -13.6 }, 17);
   const cutJoint = (isMating: boolean) => {
     if (joint === 'boxLock' && !isMating) return body;
-    return trim(body, (x, y, z) => {
+    return trimShape(body, (x, y, z) => {
       const outsideTongue = joint === 'boxLock' ? Math.abs(z) - gauge : -z;
       return Math.min(outsideTongue, (BOX_LOCK_HALF_LENGTH - Math.abs(x + 0.9 * y)) * 0.74);
     });
   };
   const createHalf = (isMating: boolean) => {
-    const member = unite([finishJaw(cutJoint(isMating), isMating), ring], 2.4);
-    const half = hasRatchet ? unite([member, createRatchet(ringX + 17)], 1.3) : member;
-    return options.hasGoldRings ? paint(half, 'gold', (x) => x < ringX + 26) : half;
+    const member = uniteShapes([finishJaw(cutJoint(isMating), isMating), ring], 2.4);
+    const half = hasRatchet ? uniteShapes([member, createRatchet(ringX + 17)], 1.3) : member;
+    return options.hasGoldRings ? paintShape(half, 'gold', (x) => x < ringX + 26) : half;
   };
   const screw = createScrew({ radius: 1.9 * gauge, height: 4.4 * gauge + 1 });
   return createHinge({ createHalf, bends, fixedParts: joint === 'screw' ? [screw] : [] });
@@ -85,7 +85,7 @@ function createTipTeeth(jawLength: number, tipWidth: number, isMating: boolean):
     baseRadius: tipWidth * (isMating ? 0.25 : 0.31),
   });
   return isMating
-    ? repeat(tooth, { count: 2, step: { z: tipWidth / 2 }, isCentered: true })
+    ? repeatShape(tooth, { count: 2, step: { z: tipWidth / 2 }, isCentered: true })
     : tooth;
 }
 
@@ -114,7 +114,7 @@ export function createSerratedClamp(options: SerratedClampOptions): Hinge {
       return smoothMax(distance, Math.min((faceY - y) * 0.72, x - JAW_FACE_START_X + 1), 0.07);
     });
     const member = hasTeeth
-      ? unite([serrated, createTipTeeth(jawLength, tipWidth, isMating)], 0.25)
+      ? uniteShapes([serrated, createTipTeeth(jawLength, tipWidth, isMating)], 0.25)
       : serrated;
     return options.modifyJaw?.(member, isMating) ?? member;
   });
@@ -138,6 +138,6 @@ export function createCustomJawClamp(options: CustomJawClampOptions): Hinge {
     { x: 15, y: 2 * gauge, width: 2.4 * gauge, thickness: 3.2 * gauge, roundness: 0.7 },
   ];
   return assembleClamp(options, rootStations, (body, isMating) =>
-    unite([body, createJaw(isMating)], 0.3),
+    uniteShapes([body, createJaw(isMating)], 0.3),
   );
 }

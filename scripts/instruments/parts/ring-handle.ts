@@ -1,7 +1,7 @@
 import { intersectSlabs, smoothMax } from '../geometry/math';
 import { createLoop } from '../geometry/primitives';
 import { computeBounds, createShape, type Shape } from '../geometry/shape';
-import { rotate, translate } from '../geometry/transforms';
+import { rotateShape, translateShape } from '../geometry/transforms';
 import type { Point } from '../geometry/vector';
 
 /** Distance along x from the end of a handle to the center of its finger ring. */
@@ -10,7 +10,7 @@ export const RING_CENTER_INSET = 14.5;
 /** Oval finger ring, 29 by 24 mm outside, with its long axis turned by `degrees` about z. */
 export function createFingerRing(center: Point, degrees: number): Shape {
   const ring = createLoop({ length: 26.4, width: 21.2, wireWidth: 2.6, thickness: 3.2 });
-  return translate(rotate(ring, 'z', degrees), center);
+  return translateShape(rotateShape(ring, 'z', degrees), center);
 }
 
 const RATCHET = {

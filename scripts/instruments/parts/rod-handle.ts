@@ -2,10 +2,10 @@ import {
   createCrossHatchPattern,
   createLathe,
   createLoft,
-  engrave,
-  hollow,
+  engraveShape,
+  hollowShape,
   modifyDistance,
-  trim,
+  trimShape,
   type Shape,
 } from '../modeling';
 
@@ -13,7 +13,7 @@ const SINE_60 = Math.sqrt(3) / 2;
 
 /** Cuts six flats into a round bar along x. */
 export function cutHexagonalFlats(bar: Shape, widthAcrossFlats: number): Shape {
-  return trim(
+  return trimShape(
     bar,
     (_x, y, z) =>
       Math.max(Math.abs(z), Math.abs(y) * SINE_60 + Math.abs(z) / 2) - widthAcrossFlats / 2,
@@ -42,7 +42,7 @@ export function createHollowHandle({ length, radius }: { length: number; radius:
     const flatRadius = Math.max(Math.abs(z), Math.abs(y) * SINE_60 + Math.abs(z) / 2);
     return distance + Math.max(flatRadius - 0.9 * Math.hypot(y, z), 0);
   });
-  return hollow(faceted, 1.4);
+  return hollowShape(faceted, 1.4);
 }
 
 interface RoundHandleOptions {
@@ -70,7 +70,7 @@ export function createKnurledHandle({
       { x: endX, radius: neckRadius, cornerRadius: 0.2 },
     ],
   });
-  return engrave(body, {
+  return engraveShape(body, {
     pattern: createCrossHatchPattern({ pitch: 1.8, depth: 0.25 }),
     startX: startX + taperLength + 2,
     endX: endX - taperLength - 2,

@@ -1,8 +1,8 @@
-import { subtract, trim, unite } from '../geometry/booleans';
+import { subtractShape, trimShape, uniteShapes } from '../geometry/booleans';
 import { createLoft, type LoftStation } from '../geometry/loft';
-import { interpolate } from '../geometry/math';
+import { interpolateValue } from '../geometry/math';
 import { createCylinder } from '../geometry/primitives';
-import { paint, type Shape } from '../geometry/shape';
+import { paintShape, type Shape } from '../geometry/shape';
 import type { Bend } from '../geometry/transforms';
 import type { InstrumentModel } from '../model';
 import {
@@ -42,13 +42,13 @@ function listStations(options: ScissorsOptions, ringX: number, shoulderX: number
     { x: ringX + 10.5, y: -5, width: 2.2, thickness: 2.7, roundness: 1 },
     { x: ringX + 16, y: -4.8, width: shankWidth * 0.95, thickness: 3.3, roundness: 0.9 },
     {
-      x: interpolate(ringX + 16, shoulderX, 0.2),
+      x: interpolateValue(ringX + 16, shoulderX, 0.2),
       y: -3.9,
       width: shankWidth * 0.9,
       thickness: shankWidth * 0.85,
     },
     {
-      x: interpolate(ringX + 16, shoulderX, 0.78),
+      x: interpolateValue(ringX + 16, shoulderX, 0.78),
       y: -shankWidth * 0.65,
       width: shankWidth * 1.2,
       thickness: thickness * 0.9,
@@ -85,12 +85,12 @@ function createMember(options: ScissorsOptions, ringX: number): Shape {
   const shoulderX = -bladeWidth * 1.7;
   const tipRadius = tipWidth * 0.6;
   const body = createLoft(listStations(options, ringX, shoulderX), 0.16);
-  const lapped = trim(
+  const lapped = trimShape(
     body,
     (x, y, z) => Math.min(0.03 - z, (x - shoulderX + 1.1 * y + 3) * 0.67),
     0.08,
   );
-  const rounded = trim(
+  const rounded = trimShape(
     lapped,
     (x, y) => {
       const beyond = x - bladeLength + tipRadius;
@@ -99,17 +99,17 @@ function createMember(options: ScissorsOptions, ringX: number): Shape {
     },
     0.3,
   );
-  const beveled = trim(
+  const beveled = trimShape(
     rounded,
     (x, y, z) => {
       if (x < 0) return -bladeWidth;
-      const edgeY = -interpolate(bladeWidth * 0.46, tipWidth * 0.4, x / bladeLength);
+      const edgeY = -interpolateValue(bladeWidth * 0.46, tipWidth * 0.4, x / bladeLength);
       const runout = Math.max(0, 1 - x / BEVEL_RUNOUT_LENGTH) ** 2 * bladeThickness;
       return (z - 0.3 - runout - (y - edgeY) * 0.75) * 0.8;
     },
     0.12,
   );
-  return unite([beveled, createFingerRing({ x: ringX, y: -13 }, 24)], 3);
+  return uniteShapes([beveled, createFingerRing({ x: ringX, y: -13 }, 24)], 3);
 }
 
 /** Ring-handled scissors with a screw joint. */
@@ -125,8 +125,8 @@ export function createScissors(options: ScissorsOptions): Hinge {
   });
   const createHalf = (isMating: boolean) => {
     const tipWidth = (isMating ? options.matingTipWidth : undefined) ?? options.tipWidth;
-    const member = subtract(createMember({ ...options, tipWidth }, ringX), bore, 0.05);
-    const half = options.hasGoldRings ? paint(member, 'gold', (x) => x < ringX + 24) : member;
+    const member = subtractShape(createMember({ ...options, tipWidth }, ringX), bore, 0.05);
+    const half = options.hasGoldRings ? paintShape(member, 'gold', (x) => x < ringX + 24) : member;
     return modifyBlade?.(half, isMating) ?? half;
   };
   return createHinge({
@@ -140,9 +140,9 @@ export function createScissors(options: ScissorsOptions): Hinge {
 export function createScissorsModel(hinge: Hinge, options: JawModelOptions = {}): InstrumentModel {
   return createJawModel(hinge, {
     openingDegrees: options.openingDegrees,
-    wideDetail: { shape: hinge.open(20), width: 76, view: 'top', ...options.wideDetail },
+    wideDetail: { shape: hinge.createOpenShape(20), width: 76, view: 'top', ...options.wideDetail },
     closeDetail: {
-      shape: hinge.open(0),
+      shape: hinge.createOpenShape(0),
       width: 74,
       view: { tilt: 80, yaw: 0 },
       ...options.closeDetail,

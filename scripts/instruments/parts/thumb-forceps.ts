@@ -1,8 +1,8 @@
-import { unite } from '../geometry/booleans';
+import { uniteShapes } from '../geometry/booleans';
 import { createTransversePattern, type SurfacePattern } from '../geometry/patterns';
 import type { Shape } from '../geometry/shape';
 import { createRibbon, type RibbonPoint } from '../geometry/sweeps';
-import { bend, mirror, type Bend } from '../geometry/transforms';
+import { bendShape, mirrorShape, type Bend } from '../geometry/transforms';
 import type { DetailView, InstrumentModel } from '../model';
 
 export interface ThumbForcepsOptions {
@@ -40,11 +40,11 @@ export function createThumbForcepsModel(options: ThumbForcepsOptions): Instrumen
         return Math.max(distance, (-normal - faceOffset) * 0.7);
       },
     });
-    return bend(modifyLimb?.(limb, isMating) ?? limb, ...bends);
+    return bendShape(modifyLimb?.(limb, isMating) ?? limb, ...bends);
   };
   const limb = createLimb(false);
   return {
-    shape: unite([limb, mirror(createLimb(true), 'y')]),
+    shape: uniteShapes([limb, mirrorShape(createLimb(true), 'y')]),
     view: 'oblique',
     wideDetail: { shape: limb, target: 'tip', width: 28, view: 'side', ...options.wideDetail },
     closeDetail: { target: 'tip', width: 16, view: 'tip', ...options.closeDetail },

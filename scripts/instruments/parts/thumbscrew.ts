@@ -2,9 +2,9 @@ import {
   createCylinder,
   createEllipsoid,
   evaluateTriangleWave,
-  mirrorPair,
+  createMirroredPair,
   modifyDistance,
-  unite,
+  uniteShapes,
   type Shape,
 } from '../modeling';
 
@@ -34,12 +34,12 @@ export function createThumbscrew(options: ThumbscrewOptions): Shape {
       return Math.max(distance, (Math.hypot(y, z) - radius) * 0.7);
     },
   );
-  return unite([rod, knob]);
+  return uniteShapes([rod, knob]);
 }
 
 /** Wing nut that stands on z = 0, with its wings along x. */
 export function createWingNut(): Shape {
   const wing = createEllipsoid({ size: { x: 15, y: 3, z: 12 }, center: { x: 9, z: 9 } });
   const body = createCylinder({ from: { z: 0 }, to: { z: 9 }, radius: 5, edgeRadius: 1.2 });
-  return unite([body, mirrorPair(wing, 'x')], 1.5);
+  return uniteShapes([body, createMirroredPair(wing, 'x')], 1.5);
 }

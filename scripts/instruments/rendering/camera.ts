@@ -1,6 +1,6 @@
 import { toRadians } from '../geometry/math';
 import { computeBounds, type Shape } from '../geometry/shape';
-import { addScaled, dot, toVector, type Vector } from '../geometry/vector';
+import { addScaledVector, getDotProduct, toVector, type Vector } from '../geometry/vector';
 import { sampleVolume } from '../geometry/volume';
 import { VIEW_PRESETS, type DetailView, type View } from '../model';
 
@@ -48,10 +48,10 @@ function createBasis(view: View): Basis {
 
 function projectExtent(points: readonly Vector[], { right, up }: Basis) {
   const { min, max } = computeBounds(
-    points.map((point) => ({ x: dot(point, right), y: dot(point, up), z: 0 })),
+    points.map((point) => ({ x: getDotProduct(point, right), y: getDotProduct(point, up), z: 0 })),
   );
-  const center = addScaled(
-    addScaled(toVector({}), right, (min.x + max.x) / 2),
+  const center = addScaledVector(
+    addScaledVector(toVector({}), right, (min.x + max.x) / 2),
     up,
     (min.y + max.y) / 2,
   );

@@ -65,7 +65,7 @@ export async function renderInstrument(
   isDraft: boolean,
 ): Promise<RenderedInstrument> {
   const resolution = isDraft ? DRAFT_RESOLUTION : 1;
-  const render = (shape: Shape, camera: Camera) =>
+  const renderPanel = (shape: Shape, camera: Camera) =>
     renderView(shape, scaleCamera(camera, resolution));
   const drawDetail = async (detail: DetailView, panel: Panel) => {
     const shape = detail.shape ?? model.shape;
@@ -76,12 +76,12 @@ export async function renderInstrument(
       panel.top + panel.height + 30,
       150,
     );
-    return drawPanel(panel, await render(shape, camera), PANEL_COLOR) + scaleBar;
+    return drawPanel(panel, await renderPanel(shape, camera), PANEL_COLOR) + scaleBar;
   };
 
   const { volume, surfacePoints } = sampleVolume(model.shape, VOLUME_CELL_SIZE);
   const camera = frameOverview(surfacePoints, model.view ?? 'overview', OVERVIEW_PANEL);
-  const overview = await render(model.shape, camera);
+  const overview = await renderPanel(model.shape, camera);
   const { width, height } = IMAGE_SIZE;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
     width="${width * resolution}" height="${height * resolution}">${SHADOW_FILTER}

@@ -34,7 +34,7 @@ const OCCLUSION_RADII = [0.25, 0.6, 1.4];
 
 /** Little-endian RGBA colors by the square root of radiance. */
 function createPalette({ tint, exponent }: Finish): Int32Array {
-  return Int32Array.from({ length: GRAY_LEVEL_COUNT }, (_, index) => {
+  return Int32Array.from({ length: GRAY_LEVEL_COUNT }, (_item, index) => {
     const level = (index / (GRAY_LEVEL_COUNT - 1)) ** (2 / 2.2);
     const getChannel = (channel: Channel) => Math.round(tint[channel] * level ** exponent[channel]);
     return (

@@ -1,5 +1,5 @@
 import { listCorners, measureBoundsDistance, packBounds, type Shape } from '../geometry/shape';
-import { dot, subtractVectors } from '../geometry/vector';
+import { getDotProduct, subtractVectors } from '../geometry/vector';
 import type { Camera } from './camera';
 import { createShader } from './shading';
 
@@ -21,12 +21,12 @@ export function createTracer(shape: Shape, camera: Camera) {
   const { right, up, back, target, width, height } = camera;
   const pixelSize = 1 / camera.pixelsPerMillimeter;
   const cornerDepths = listCorners(bounds).map((corner) =>
-    dot(subtractVectors(target, corner), back),
+    getDotProduct(subtractVectors(target, corner), back),
   );
   const nearDepth = Math.min(...cornerDepths) - 1;
   const farDepth = Math.max(...cornerDepths) + 1;
   const box = packBounds([bounds]);
-  const shade = createShader(shape, camera);
+  const shadePoint = createShader(shape, camera);
   const origin = { x: 0, y: 0, z: 0 };
 
   const moveOrigin = (column: number, row: number): void => {
@@ -38,7 +38,7 @@ export function createTracer(shape: Shape, camera: Camera) {
   };
 
   /** Returns the first depth at which the surface is within `radius` of the ray. */
-  const march = (column: number, row: number, startDepth: number, radius: number): number => {
+  const marchRay = (column: number, row: number, startDepth: number, radius: number): number => {
     moveOrigin(column, row);
     let depth = startDepth;
     let previousDepth = startDepth;
@@ -76,7 +76,7 @@ export function createTracer(shape: Shape, camera: Camera) {
     const visitTile = (left: number, top: number, size: number, startDepth: number): void => {
       if (left >= width || top >= height) return;
       const half = size / 2;
-      const depth = march(
+      const depth = marchRay(
         left + half,
         top + half,
         startDepth,
@@ -104,10 +104,10 @@ export function createTracer(shape: Shape, camera: Camera) {
   return {
     computeStartDepths,
     traceDepth: (column: number, row: number, startDepth: number): number =>
-      march(column, row, startDepth, pixelSize * HIT_TOLERANCE_PIXELS),
+      marchRay(column, row, startDepth, pixelSize * HIT_TOLERANCE_PIXELS),
     shadeHit: (column: number, row: number, depth: number): number => {
       moveOrigin(column, row);
-      return shade(
+      return shadePoint(
         origin.x - back.x * depth,
         origin.y - back.y * depth,
         origin.z - back.z * depth,
