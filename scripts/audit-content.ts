@@ -6,9 +6,8 @@ import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { findQuestion, INSTRUMENTS, QUESTIONS, type Question } from '@/content';
+import { OPTION_LETTERS } from '@/features/sessions/utils/optionOrder';
 import { createSeededRandom, shuffle } from '@/shared/utils/random';
-
-const LETTERS = ['A', 'B', 'C', 'D'];
 
 const { values: options } = parseArgs({
   options: {
@@ -49,7 +48,7 @@ function printSheet(questions: Question[]): void {
   questions.forEach((question, index) => {
     const stem = options.view === 'options' ? '' : copyImage(question, index + 1) + question.stem;
     const choices = getOptionOrder(question).map(
-      (optionIndex, position) => `${LETTERS[position]}) ${question.options[optionIndex]}`,
+      (optionIndex, position) => `${OPTION_LETTERS[position]}) ${question.options[optionIndex]}`,
     );
     console.log(`${index + 1}. ${stem} ${choices.join(' ')}`);
   });
@@ -62,19 +61,19 @@ function printScore(questions: Question[], answersPath: string): void {
   if (missingCount > 0) throw new Error(`${answersPath} lacks answers to ${missingCount} items`);
 
   const outcomes = questions.map((question, index) => {
-    const keyLetter = LETTERS[getOptionOrder(question).indexOf(question.correctIndex)];
+    const correctLetter = OPTION_LETTERS[getOptionOrder(question).indexOf(question.correctIndex)];
     return {
       label: `${index + 1}=${question.id}`,
-      isKey: lettersByNumber.get(index + 1) === keyLetter,
+      isMatch: lettersByNumber.get(index + 1) === correctLetter,
     };
   });
-  const listLabels = (isKey: boolean) =>
-    outcomes.filter((outcome) => outcome.isKey === isKey).map(({ label }) => label);
-  const keyCount = listLabels(true).length;
+  const listLabels = (isMatch: boolean) =>
+    outcomes.filter((outcome) => outcome.isMatch === isMatch).map(({ label }) => label);
+  const matchCount = listLabels(true).length;
   console.log(`Matched the key: ${listLabels(true).join(' ')}`);
   console.log(`Differed: ${listLabels(false).join(' ')}`);
   console.log(
-    `${keyCount} of ${outcomes.length} (${((100 * keyCount) / outcomes.length).toFixed(1)}%)`,
+    `${matchCount} of ${outcomes.length} (${((100 * matchCount) / outcomes.length).toFixed(1)}%)`,
   );
 }
 

@@ -21,10 +21,10 @@ async function renderIcon({ outputPath, markSize, background }: IconOptions): Pr
     .toFile(outputPath);
 }
 
-const square = `<rect width="100%" height="100%" fill="${lightColors.primary}"/>`;
-const circle = `<circle cx="50%" cy="50%" r="50%" fill="${lightColors.primary}"/>`;
+const SQUARE_BACKGROUND = `<rect width="100%" height="100%" fill="${lightColors.primary}"/>`;
+const CIRCLE_BACKGROUND = `<circle cx="50%" cy="50%" r="50%" fill="${lightColors.primary}"/>`;
 
-void renderIcon({ outputPath: 'assets/icon.png', markSize: 960, background: square });
+void renderIcon({ outputPath: 'assets/icon.png', markSize: 960, background: SQUARE_BACKGROUND });
 // Android shows only the central 61% of an adaptive icon under every mask.
 void renderIcon({ outputPath: 'assets/adaptive-icon.png', markSize: 680, background: '' });
-void renderIcon({ outputPath: 'assets/splash.png', markSize: 860, background: circle });
+void renderIcon({ outputPath: 'assets/splash.png', markSize: 860, background: CIRCLE_BACKGROUND });

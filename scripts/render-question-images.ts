@@ -7,10 +7,10 @@ import { QUESTION_DRAWINGS } from './question-images';
 import { createSvgDocument } from './question-images/svg';
 
 const OUTPUT_DIRECTORY = 'assets/questions';
-const MAXIMUM_BYTES = 30_000;
+const MAX_IMAGE_BYTES = 30_000;
 const WEBP_QUALITIES = [90, 80, 70, 60];
 
-/** Encodes at the highest of `WEBP_QUALITIES` that stays under `MAXIMUM_BYTES`. */
+/** Encodes at the highest of `WEBP_QUALITIES` that stays under `MAX_IMAGE_BYTES`. */
 async function encodeImage(imageRef: string): Promise<Buffer> {
   const drawing = QUESTION_DRAWINGS[imageRef];
   if (!drawing) throw new Error(`Unknown imageRef "${imageRef}"`);
@@ -18,9 +18,9 @@ async function encodeImage(imageRef: string): Promise<Buffer> {
   const source = sharp(Buffer.from(createSvgDocument(drawing))).removeAlpha();
   for (const quality of WEBP_QUALITIES) {
     const image = await source.webp({ quality, effort: 6, smartSubsample: true }).toBuffer();
-    if (image.length < MAXIMUM_BYTES) return image;
+    if (image.length < MAX_IMAGE_BYTES) return image;
   }
-  throw new Error(`imageRef "${imageRef}" exceeds ${MAXIMUM_BYTES} bytes at every quality`);
+  throw new Error(`imageRef "${imageRef}" exceeds ${MAX_IMAGE_BYTES} bytes at every quality`);
 }
 
 async function renderImages(imageRefs: string[]): Promise<void> {

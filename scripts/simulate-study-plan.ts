@@ -1,4 +1,4 @@
-/** Prints the figures of docs/study-plan.md. An optional argument sets the seed. */
+/** Prints the results of the readiness and plan simulations. An optional argument sets the seed. */
 import { simulatePlan } from './simulation/simulatePlan';
 import { simulateReadiness } from './simulation/simulateReadiness';
 

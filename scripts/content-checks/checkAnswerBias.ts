@@ -28,7 +28,7 @@ export function checkAnswerBias({ domains, questions }: Content): string[] {
     return [
       ...checkShare('longest option correct', isCorrectOptionLongest, LENGTH_RANGE),
       ...checkShare('shortest option correct', isCorrectOptionShortest, LENGTH_RANGE),
-      ...Array.from({ length: OPTION_COUNT }, (_, index) =>
+      ...Array.from({ length: OPTION_COUNT }, (_item, index) =>
         checkShare(
           `correctIndex ${index}`,
           (question) => question.correctIndex === index,
@@ -51,6 +51,6 @@ function isCorrectOptionShortest(question: Question): boolean {
 function getLengthDifferences({ options, correctIndex }: Question): number[] {
   const correctLength = options[correctIndex]?.length ?? 0;
   return options
-    .filter((_, index) => index !== correctIndex)
+    .filter((_item, index) => index !== correctIndex)
     .map((option) => correctLength - option.length);
 }

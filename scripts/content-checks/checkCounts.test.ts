@@ -16,7 +16,7 @@ it('accepts content that meets every minimum exactly', () => {
       imageRef: index < 40 ? 'pouch' : undefined,
     })),
     cards: CARD_BODIES.flatMap((body) =>
-      Array.from({ length: 15 }, (_, index) => createCard({ body, free: index < 3 })),
+      Array.from({ length: 15 }, (_item, index) => createCard({ body, free: index < 3 })),
     ),
     terms: Array.from({ length: 300 }, () => createTerm()),
     instruments: Array.from({ length: 120 }, () => createInstrument()),

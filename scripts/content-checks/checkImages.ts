@@ -1,7 +1,7 @@
 import type { Content } from './loadContent';
 
 const INSTRUMENT_DIRECTORY = 'assets/instruments';
-const MAXIMUM_INSTRUMENT_BYTES = 6_000_000;
+const MAX_INSTRUMENT_BYTES = 6_000_000;
 
 export function checkImages({ questions, instruments, imageSizes }: Content): string[] {
   const checkImageExists = (label: string, filePath: string) =>
@@ -26,9 +26,9 @@ function checkInstrumentImageSize(imageSizes: Map<string, number>): string[] {
   const totalBytes = [...imageSizes]
     .filter(([filePath]) => filePath.startsWith(`${INSTRUMENT_DIRECTORY}/`))
     .reduce((sum, [, byteCount]) => sum + byteCount, 0);
-  return totalBytes <= MAXIMUM_INSTRUMENT_BYTES
+  return totalBytes <= MAX_INSTRUMENT_BYTES
     ? []
     : [
-        `${INSTRUMENT_DIRECTORY}: found ${totalBytes} bytes, expected at most ${MAXIMUM_INSTRUMENT_BYTES}`,
+        `${INSTRUMENT_DIRECTORY}: found ${totalBytes} bytes, expected at most ${MAX_INSTRUMENT_BYTES}`,
       ];
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { z } from 'zod/v3';
 
 /** A validated record and its file, as a POSIX path relative to the root directory. */
-export type WithFilePath<T> = T & { filePath: string };
+type WithFilePath<Value> = Value & { filePath: string };
 
 /** Reads files under `rootDirectory`, collecting read and schema errors in `failures`. */
 export class ContentReader {
@@ -13,7 +13,7 @@ export class ContentReader {
   constructor(private readonly rootDirectory: string) {}
 
   /** Returns the valid records of a JSON array, so one invalid record does not mask the rest. */
-  readRecords<T>(filePath: string, schema: z.ZodType<T>): WithFilePath<T>[] {
+  readRecords<Value>(filePath: string, schema: z.ZodType<Value>): WithFilePath<Value>[] {
     return this.readArray(filePath).flatMap((record, index) => {
       const result = schema.safeParse(record);
       if (result.success) return [{ ...result.data, filePath }];
@@ -27,7 +27,7 @@ export class ContentReader {
   }
 
   /** Returns the valid records of every JSON file under `directory`, recursively. */
-  readDirectoryRecords<T>(directory: string, schema: z.ZodType<T>): WithFilePath<T>[] {
+  readDirectoryRecords<Value>(directory: string, schema: z.ZodType<Value>): WithFilePath<Value>[] {
     return this.listFiles(directory, '.json').flatMap((filePath) =>
       this.readRecords(filePath, schema),
     );

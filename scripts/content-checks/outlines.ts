@@ -1,6 +1,6 @@
 import type { Content, Question } from './loadContent';
 
-export type Outline = Pick<Content['outlines'][number], 'id' | 'name' | 'sections'>;
+type Outline = Pick<Content['outlines'][number], 'id' | 'name' | 'sections'>;
 
 /** Returns every weighting that a mock exam can use: the domains, then each exam outline. */
 export function listOutlines({ domains, outlines }: Content): Outline[] {

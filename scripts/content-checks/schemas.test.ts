@@ -2,12 +2,12 @@ import { instrumentSchema, questionSchema } from './schemas';
 import { createInstrument, createQuestion } from './testFixtures';
 
 /** Returns `record` as it is stored on disk, without the `filePath` that the reader adds. */
-const toStoredRecord = (record: object): unknown =>
+const createStoredRecord = (record: object): unknown =>
   JSON.parse(JSON.stringify({ ...record, filePath: undefined }));
 
 describe('questionSchema', () => {
   const isValid = (overrides: object) =>
-    questionSchema.safeParse(toStoredRecord({ ...createQuestion(), ...overrides })).success;
+    questionSchema.safeParse(createStoredRecord({ ...createQuestion(), ...overrides })).success;
 
   it.each([{}, { imageRef: 'pouch', imageDescription: 'A pouch' }])('accepts %j', (overrides) => {
     expect(isValid(overrides)).toBe(true);
@@ -29,7 +29,7 @@ describe('questionSchema', () => {
 
 describe('instrumentSchema', () => {
   const isValid = (overrides: object) =>
-    instrumentSchema.safeParse(toStoredRecord({ ...createInstrument(), ...overrides })).success;
+    instrumentSchema.safeParse(createStoredRecord({ ...createInstrument(), ...overrides })).success;
 
   it('accepts a complete instrument', () => {
     expect(isValid({})).toBe(true);

@@ -24,7 +24,7 @@ export function createQuestions(
   count: number,
   getOverrides: (index: number) => Partial<Question> = () => ({}),
 ): Question[] {
-  return Array.from({ length: count }, (_, index) =>
+  return Array.from({ length: count }, (_item, index) =>
     createQuestion({ id: `st-${index}`, ...getOverrides(index) }),
   );
 }

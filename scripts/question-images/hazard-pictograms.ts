@@ -65,7 +65,7 @@ const CORROSION = [
 ];
 
 function createStarPath(pointCount: number, outerRadius: number, innerRadius: number): string {
-  const vertices = Array.from({ length: pointCount * 2 }, (_, index) => {
+  const vertices = Array.from({ length: pointCount * 2 }, (_item, index) => {
     const angle = (index * Math.PI) / pointCount;
     const radius = index % 2 === 0 ? outerRadius : innerRadius;
     return `${radius * Math.sin(angle)} ${-radius * Math.cos(angle)}`;

@@ -1,5 +1,5 @@
 /** Drawing primitives shared by every question image. All lengths are canvas pixels. */
-export const CANVAS = { width: 1200, height: 800 };
+const CANVAS = { width: 1200, height: 800 };
 export const CENTER_X = CANVAS.width / 2;
 export const CENTER_Y = CANVAS.height / 2;
 
@@ -27,7 +27,7 @@ export type ImageSet = Record<string, string>;
 
 export type Point = readonly [x: number, y: number];
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;

@@ -9,7 +9,7 @@ const DOMAIN_DEVIATION = 0.4;
 const SUBTOPIC_DEVIATION = 0.3;
 const QUESTION_DEVIATION = 0.8;
 
-export interface SimulatedLearner {
+interface SimulatedLearner {
   random: RandomSource;
   answerQuestions(questionIds: readonly string[], answeredAt: number): Answer[];
 }
