@@ -18,13 +18,13 @@ export interface FakeStoreState {
   acknowledgementCount: number;
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const SLOW_RESPONSE_DELAY_MS = 9000;
 
 const CATALOG = [
-  { productId: PRODUCT_IDS.monthly, displayPrice: '$9.99', periodMs: 30 * DAY_MS },
-  { productId: PRODUCT_IDS.quarterly, displayPrice: '$19.99', periodMs: 90 * DAY_MS },
-  { productId: PRODUCT_IDS.yearly, displayPrice: '$39.99', periodMs: 365 * DAY_MS },
+  { productId: PRODUCT_IDS.monthly, displayPrice: '$9.99', periodMs: 30 * MS_PER_DAY },
+  { productId: PRODUCT_IDS.quarterly, displayPrice: '$19.99', periodMs: 90 * MS_PER_DAY },
+  { productId: PRODUCT_IDS.yearly, displayPrice: '$39.99', periodMs: 365 * MS_PER_DAY },
 ];
 
 const RESULT_CODES = {

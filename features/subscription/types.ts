@@ -19,7 +19,7 @@ export interface Plan {
 export type PurchaseStatus = 'none' | 'pending' | 'suspended';
 
 export interface BillingObserver {
-  /** Must reject when the write fails, so that the purchase stays unfinished and is retried. */
+  /** Must resolve only once `entitlement` is stored, because the purchase is then finished. */
   saveEntitlement(entitlement: Entitlement): Promise<void>;
   setPurchaseStatus(status: PurchaseStatus): void;
 }

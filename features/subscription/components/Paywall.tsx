@@ -10,11 +10,11 @@ import { usePlans } from '../hooks/usePlans';
 import { useStoreActions } from '../hooks/useStoreActions';
 import { usePurchaseStatus } from '../stores/entitlementStore';
 import type { Plan } from '../types';
-import { formatPlanPrice, PLAN_LABELS } from '../utils/planLabels';
+import { formatPlanName, formatPlanPrice } from '../utils/planLabels';
 import { BenefitsCard } from './BenefitsCard';
 import { PurchaseStatusNotice, StoreProblemNotice } from './StoreNotices';
 
-function PlansPlaceholder() {
+function PlansLoadingCard() {
   const { colors } = useTheme();
   return (
     <Card>
@@ -79,7 +79,7 @@ export function Paywall({ onClose }: { onClose?: () => void }) {
     >
       {isLargeText && notices}
       <BenefitsCard />
-      {plansState.status === 'loading' && <PlansPlaceholder />}
+      {plansState.status === 'loading' && <PlansLoadingCard />}
       {selectedPlan && (
         <RadioCardGroup
           label="Plan"
@@ -88,7 +88,7 @@ export function Paywall({ onClose }: { onClose?: () => void }) {
           choices={plans.map((plan) => ({
             value: plan.period,
             label: formatPlanPrice(plan),
-            description: `${PLAN_LABELS[plan.period].name} plan`,
+            description: formatPlanName(plan.period),
           }))}
         />
       )}

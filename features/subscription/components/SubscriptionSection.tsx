@@ -9,16 +9,14 @@ import { ListRow, RowGroup, Section } from '@/shared/components/ui';
 
 import { useStoreActions } from '../hooks/useStoreActions';
 import { entitlementCollection, useAccess } from '../stores/entitlementStore';
-import type { Plan } from '../types';
-import { PLAN_LABELS } from '../utils/planLabels';
-import { PRODUCT_IDS } from '../utils/productIds';
+import { formatPlanName } from '../utils/planLabels';
+import { PLAN_PERIODS, PRODUCT_IDS } from '../utils/productIds';
 import { useBilling } from './BillingProvider';
 import { PurchaseStatusNotice, StoreProblemNotice } from './StoreNotices';
 
 function getPlanName(productId: string | undefined): string | undefined {
-  const periods = Object.keys(PRODUCT_IDS) as Plan['period'][];
-  const period = periods.find((candidate) => PRODUCT_IDS[candidate] === productId);
-  return period && `${PLAN_LABELS[period].name} plan`;
+  const period = PLAN_PERIODS.find((candidate) => PRODUCT_IDS[candidate] === productId);
+  return period && formatPlanName(period);
 }
 
 export function SubscriptionSection() {

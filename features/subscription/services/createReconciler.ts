@@ -16,12 +16,12 @@ export interface Reconciliation {
 interface ReconcilerOptions {
   client: StoreClient;
   platform: StorePlatform;
-  getObserver: () => BillingObserver;
+  requireObserver: () => BillingObserver;
 }
 
-export function createReconciler({ client, platform, getObserver }: ReconcilerOptions) {
+export function createReconciler({ client, platform, requireObserver }: ReconcilerOptions) {
   let requestCount = 0;
-  let latest: { requestIndex: number; reconciliation: Promise<Reconciliation> } | undefined;
+  let latestApplied: { requestIndex: number; reconciliation: Promise<Reconciliation> } | undefined;
   let isAwaitingApproval = false;
   const finishingPurchaseIds = new Set<string>();
 
@@ -38,7 +38,7 @@ export function createReconciler({ client, platform, getObserver }: ReconcilerOp
   }
 
   async function applyPurchases(purchases: NativePurchase[]): Promise<Reconciliation> {
-    const observer = getObserver();
+    const observer = requireObserver();
     const entitlement = deriveEntitlement(purchases, platform, Date.now());
     if (entitlement.active) isAwaitingApproval = false;
     const status = isAwaitingApproval ? 'pending' : derivePurchaseStatus(purchases);
@@ -59,10 +59,10 @@ export function createReconciler({ client, platform, getObserver }: ReconcilerOp
     async reconcilePurchases(knownPurchases?: NativePurchase[]): Promise<Reconciliation> {
       const requestIndex = requestCount++;
       const purchases = knownPurchases ?? (await client.queryPurchases());
-      if (!latest || requestIndex > latest.requestIndex) {
-        latest = { requestIndex, reconciliation: applyPurchases(purchases) };
+      if (!latestApplied || requestIndex > latestApplied.requestIndex) {
+        latestApplied = { requestIndex, reconciliation: applyPurchases(purchases) };
       }
-      return latest.reconciliation;
+      return latestApplied.reconciliation;
     },
 
     /** StoreKit does not list a purchase that awaits approval, so that state is held in memory. */

@@ -14,7 +14,7 @@ import { createReconciler, type Reconciliation } from './createReconciler';
 import { createResultError, createStoreClient } from './createStoreClient';
 import { openPaymentSheet } from './openPaymentSheet';
 
-export interface StoreBillingOptions {
+interface StoreBillingOptions {
   nativeModule: StoreBillingModule;
   platform: StorePlatform;
   isOnline: () => Promise<boolean>;
@@ -45,10 +45,10 @@ export function createStoreBilling({
   const { reconcilePurchases, setAwaitingApproval } = createReconciler({
     client,
     platform,
-    getObserver,
+    requireObserver,
   });
 
-  function getObserver(): BillingObserver {
+  function requireObserver(): BillingObserver {
     if (!observer) throw new Error('No BillingObserver is registered; call connect first');
     return observer;
   }
@@ -60,7 +60,7 @@ export function createStoreBilling({
 
   /** Allows one payment sheet or sign-in prompt at a time, and none whose result cannot be saved. */
   async function runInteraction<Value>(interaction: () => Promise<Value>): Promise<Value> {
-    getObserver();
+    requireObserver();
     if (isInteractionInProgress) {
       throw new StoreUnavailable('Another purchase or restore is in progress');
     }
@@ -77,7 +77,7 @@ export function createStoreBilling({
     if (resultKind === 'cancelled') throw createResultError('launchPurchase', result);
     if (resultKind === 'pending') {
       setAwaitingApproval(true);
-      getObserver().setPurchaseStatus('pending');
+      requireObserver().setPurchaseStatus('pending');
       throw new PurchasePending('launchPurchase returned code pending');
     }
 
@@ -98,6 +98,7 @@ export function createStoreBilling({
   }
 
   async function purchaseProduct(productId: string): Promise<Entitlement> {
+    // The native module can sell only a product that it has queried.
     const [, purchases] = await Promise.all([
       client.queryProducts([productId]),
       client.queryPurchases(),

@@ -32,7 +32,7 @@ async function requireOk<Result extends NativeResult>(
   return result;
 }
 
-async function withTimeout<Value>(operation: string, request: Promise<Value>): Promise<Value> {
+async function awaitWithTimeout<Value>(operation: string, request: Promise<Value>): Promise<Value> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
@@ -53,8 +53,8 @@ export function createStoreClient(
   isOnline: () => Promise<boolean>,
 ) {
   async function requireNetwork(): Promise<void> {
-    const online = await isOnline().catch(() => false);
-    if (!online) throw new StoreUnavailable('The device is offline');
+    const isDeviceOnline = await isOnline().catch(() => false);
+    if (!isDeviceOnline) throw new StoreUnavailable('The device is offline');
   }
 
   async function requestProducts(productIds: string[]): Promise<NativeProduct[]> {
@@ -79,18 +79,18 @@ export function createStoreClient(
 
   return {
     queryProducts: (productIds: string[]) =>
-      withTimeout('queryProducts', requestProducts(productIds)),
+      awaitWithTimeout('queryProducts', requestProducts(productIds)),
 
-    queryPurchases: () => withTimeout('queryPurchases', requestPurchases()),
+    queryPurchases: () => awaitWithTimeout('queryPurchases', requestPurchases()),
 
     async finishPurchase(purchaseId: string): Promise<void> {
       const request = requireOk('finishPurchase', nativeModule.finishPurchase(purchaseId));
-      await withTimeout('finishPurchase', request);
+      await awaitWithTimeout('finishPurchase', request);
     },
 
     /** The sync itself has no timeout, because it waits for the user's credentials. */
     async syncPurchases(): Promise<void> {
-      await withTimeout('isOnline', requireNetwork());
+      await awaitWithTimeout('isOnline', requireNetwork());
       await requireOk('syncPurchases', nativeModule.syncPurchases());
     },
   };

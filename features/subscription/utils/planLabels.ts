@@ -1,6 +1,6 @@
 import type { Plan } from '../types';
 
-export const PLAN_LABELS: Record<Plan['period'], { name: string; interval: string }> = {
+const PLAN_LABELS: Record<Plan['period'], { name: string; interval: string }> = {
   monthly: { name: 'Monthly', interval: 'every month' },
   quarterly: { name: 'Three-month', interval: 'every 3 months' },
   yearly: { name: 'Yearly', interval: 'every year' },
@@ -8,4 +8,8 @@ export const PLAN_LABELS: Record<Plan['period'], { name: string; interval: strin
 
 export function formatPlanPrice({ displayPrice, period }: Plan): string {
   return `${displayPrice} ${PLAN_LABELS[period].interval}`;
+}
+
+export function formatPlanName(period: Plan['period']): string {
+  return `${PLAN_LABELS[period].name} plan`;
 }

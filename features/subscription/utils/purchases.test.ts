@@ -1,11 +1,10 @@
 import type { NativePurchase } from '@/modules/store-billing/types';
+import { MS_PER_DAY, NOW_MS } from '@/tests/support/studyFixtures';
 
 import { PRODUCT_IDS } from './productIds';
 import { deriveEntitlement, derivePurchaseStatus, selectPurchasesToFinish } from './purchases';
 
-const DAY_MS = 86_400_000;
-const NOW_MS = Date.UTC(2027, 0, 11);
-const addDays = (dayCount: number) => NOW_MS + dayCount * DAY_MS;
+const addDays = (dayCount: number) => NOW_MS + dayCount * MS_PER_DAY;
 
 function createPurchase(overrides: Partial<NativePurchase> = {}): NativePurchase {
   return {

@@ -3,9 +3,9 @@ import type { NativePurchase, StorePlatform } from '@/modules/store-billing/type
 import type { Entitlement, PurchaseStatus } from '../types';
 import { isPlanProductId } from './productIds';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const PLAY_OFFLINE_ACCESS_MS = 30 * DAY_MS;
-const APP_STORE_RENEWAL_MARGIN_MS = 3 * DAY_MS;
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
+const PLAY_OFFLINE_ACCESS_MS = 30 * MS_PER_DAY;
+const APP_STORE_RENEWAL_MARGIN_MS = 3 * MS_PER_DAY;
 
 function selectByState(purchases: NativePurchase[], state: NativePurchase['state']) {
   return purchases.filter(
@@ -30,14 +30,14 @@ export function deriveEntitlement(
   platform: StorePlatform,
   nowMs: number,
 ): Entitlement {
-  const [latest] = selectByState(purchases, 'purchased')
+  const [latestPurchase] = selectByState(purchases, 'purchased')
     .map((purchase) => ({
       productId: purchase.productId,
       expiresAt: getOfflineDeadline(purchase, platform, nowMs),
     }))
     .sort((first, second) => second.expiresAt - first.expiresAt);
-  return latest
-    ? { ...latest, active: true, lastVerified: nowMs }
+  return latestPurchase
+    ? { ...latestPurchase, active: true, lastVerified: nowMs }
     : { productId: '', active: false, expiresAt: null, lastVerified: nowMs };
 }
 

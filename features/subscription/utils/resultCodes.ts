@@ -1,6 +1,6 @@
 import type { NativeResult } from '@/modules/store-billing/types';
 
-export type ResultKind = 'ok' | 'cancelled' | 'pending' | 'error';
+type ResultKind = 'ok' | 'cancelled' | 'pending' | 'error';
 
 const PLAY_OK = 0;
 const PLAY_USER_CANCELED = 1;
