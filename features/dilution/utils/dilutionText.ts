@@ -4,7 +4,7 @@ import { formatDecimal, formatFraction, type Fraction } from './fraction';
 
 const STEP_DECIMAL_COUNT = 3;
 
-export interface CalculationStep {
+interface CalculationStep {
   title: string;
   equation: string;
 }
@@ -29,13 +29,13 @@ export function describeDilutionInput(input: DilutionInput): string {
 
 export function getCalculationSteps(input: DilutionInput): CalculationStep[] {
   const { resultUnit, factor } = UNIT_CONVERSIONS[input.volumeUnit];
-  const exact = calculateExactDilution(input);
-  const rounded = calculateDilution(input);
+  const exactResult = calculateExactDilution(input);
+  const roundedResult = calculateDilution(input);
   const formatStepValue = (value: Fraction) => formatFraction(value, STEP_DECIMAL_COUNT);
-  const totalVolume = formatFraction(exact.totalVolume);
-  const totalParts = formatFraction(exact.totalParts);
+  const totalVolume = formatFraction(exactResult.totalVolume);
+  const totalParts = formatFraction(exactResult.totalParts);
   const concentrateParts = formatDecimal(input.concentrateParts);
-  const concentrateVolume = formatStepValue(exact.concentrateVolume);
+  const concentrateVolume = formatStepValue(exactResult.concentrateVolume);
 
   const conversionStep = {
     title: `Convert to ${resultUnit === 'oz' ? 'fluid ounces' : 'milliliters'}`,
@@ -53,11 +53,11 @@ export function getCalculationSteps(input: DilutionInput): CalculationStep[] {
     },
     {
       title: 'The rest is water',
-      equation: `${totalVolume} − ${concentrateVolume} = ${formatStepValue(exact.waterVolume)} ${resultUnit}`,
+      equation: `${totalVolume} − ${concentrateVolume} = ${formatStepValue(exactResult.waterVolume)} ${resultUnit}`,
     },
     {
       title: 'Round each to one decimal',
-      equation: [rounded.concentrateVolume, rounded.waterVolume]
+      equation: [roundedResult.concentrateVolume, roundedResult.waterVolume]
         .map((volume) => formatRoundedVolume(volume, resultUnit))
         .join(' and '),
     },

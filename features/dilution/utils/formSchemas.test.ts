@@ -18,8 +18,8 @@ function parseProduct(changes: Partial<ProductValues>) {
 }
 
 it('converts ounces per gallon to parts and ignores the hidden part fields', () => {
-  const perGallon = { ...ratio, mode: 'ouncesPerGallon', ouncesPerGallon: '0,5', waterParts: '' };
-  expect(createCalculatorSchema(null).parse({ ratio: perGallon, target })).toEqual({
+  const ratioValues = { ...ratio, mode: 'ouncesPerGallon', ouncesPerGallon: '0,5', waterParts: '' };
+  expect(createCalculatorSchema(null).parse({ ratio: ratioValues, target })).toEqual({
     concentrateParts: 0.5,
     waterParts: 128,
     volume: 1,

@@ -3,7 +3,7 @@ import { BUNDLED_PRODUCTS, type DilutionProduct } from '@/content/dilution';
 import { describeProductRatio, getUseConditions } from './productFacts';
 import { productSchema } from './productSchema';
 
-const LABEL = 'See the label';
+const UNKNOWN_VALUE_TEXT = 'See the label';
 
 function getProduct(productId: string): DilutionProduct {
   const product = BUNDLED_PRODUCTS.find(({ id }) => id === productId);
@@ -22,10 +22,10 @@ it.each([
   ['opa-reprocessor', ['5 min', '25 °C', '0.3%', '14 days']],
   ['peroxide-7-5', ['30 min', '20 °C', '6%', '21 days']],
   ['peroxide-2', ['8 min', '20 °C', '1.5%', '21 days']],
-  ['peroxide-peracetic', ['15 min', '20 °C', LABEL, '14 days']],
-  ['peracetic-blend', ['25 min', '20 °C', '500 ppm peracetic acid', LABEL]],
-  ['peracetic-reusable', ['7 min', '20 °C', LABEL, '5 days']],
-  ['peracetic-reprocessor', ['5 min', '30 °C', '850 ppm', LABEL]],
+  ['peroxide-peracetic', ['15 min', '20 °C', UNKNOWN_VALUE_TEXT, '14 days']],
+  ['peracetic-blend', ['25 min', '20 °C', '500 ppm peracetic acid', UNKNOWN_VALUE_TEXT]],
+  ['peracetic-reusable', ['7 min', '20 °C', UNKNOWN_VALUE_TEXT, '5 days']],
+  ['peracetic-reprocessor', ['5 min', '30 °C', '850 ppm', UNKNOWN_VALUE_TEXT]],
 ])('matches the source conditions of %s', (productId, expectedValues) => {
   const product = getProduct(productId);
   expect(describeProductRatio(product)).toBe('Ready to use');

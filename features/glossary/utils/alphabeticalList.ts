@@ -10,20 +10,23 @@ export interface GlossaryRow {
   term?: Term;
 }
 
-export interface AlphabeticalList {
+interface AlphabeticalList {
   rows: GlossaryRow[];
   letters: string[];
   /** The index in `rows` of each letter's heading, in the order of `letters`. */
   headingIndices: number[];
 }
 
+function compareCodeUnits(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
 /** Ignores case, accents and a leading hyphen, so "-ectomy" sorts under E. */
 export function sortTerms(terms: readonly Term[]): Term[] {
   return terms
     .map((term) => ({ term, sortKey: normalizeSearchText(term.term) }))
-    .sort(
-      (left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey),
-    )
+    .sort((left, right) => compareCodeUnits(left.sortKey, right.sortKey))
     .map(({ term }) => term);
 }
 

@@ -2,7 +2,7 @@ import { clamp } from '@/shared/utils/clamp';
 
 const MIN_LABEL_HEIGHT = 13;
 
-export interface LetterIndexLayout {
+interface LetterIndexLayout {
   height: number;
   letterCount: number;
 }

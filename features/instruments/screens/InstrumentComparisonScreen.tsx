@@ -62,17 +62,17 @@ function FeaturePair({ instruments }: { instruments: readonly Instrument[] }) {
 export function InstrumentComparisonScreen() {
   const params = useLocalSearchParams<{ instrumentId: string; otherId: string }>();
   const instrument = findInstrument(params.instrumentId);
-  const other = findInstrument(params.otherId);
-  if (!instrument || !other || instrument === other) return <NotFoundScreen />;
+  const lookAlike = findInstrument(params.otherId);
+  if (!instrument || !lookAlike || instrument === lookAlike) return <NotFoundScreen />;
   return (
     <AccessGate>
       <Screen title="Compare">
-        <ImagePair instruments={[instrument, other]} />
-        <FeaturePair instruments={[instrument, other]} />
+        <ImagePair instruments={[instrument, lookAlike]} />
+        <FeaturePair instruments={[instrument, lookAlike]} />
         <Button
           variant="outlined"
-          label={`Open ${other.name}`}
-          onPress={() => router.replace(`/instruments/${other.id}`)}
+          label={`Open ${lookAlike.name}`}
+          onPress={() => router.replace(`/instruments/${lookAlike.id}`)}
         />
         <ToolDisclaimer />
       </Screen>

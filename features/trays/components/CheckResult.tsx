@@ -72,11 +72,11 @@ export function CheckResult({ draft, onOpenStep }: CheckResultProps) {
   const units = useSetting('units');
   const { failures, advice } = checkTray(draft, units);
   const isPassed = failures.length === 0;
-  const verdict = isPassed ? 'Check passed' : 'Check failed';
+  const resultTitle = isPassed ? 'Check passed' : 'Check failed';
   const summary = isPassed
     ? formatTraySummary(draft, units)
     : `${formatCount(failures.length, 'thing')} to fix`;
-  useAnnouncement([verdict, summary, ...failures.map(({ title }) => title)].join('. '));
+  useAnnouncement([resultTitle, summary, ...failures.map(({ title }) => title)].join('. '));
   return (
     <>
       <Card>
@@ -88,7 +88,7 @@ export function CheckResult({ draft, onOpenStep }: CheckResultProps) {
           />
           <Column>
             <Heading variant="title" color={isPassed ? 'success' : 'error'}>
-              {verdict}
+              {resultTitle}
             </Heading>
             <Caption>{summary}</Caption>
           </Column>

@@ -41,8 +41,10 @@ export function FoldDrawing({ method, sides, size }: FoldDrawingProps) {
   const { previousOutline, outline, flaps } = foldWrap(method, sides);
   const lastSide = sides[sides.length - 1];
   const getOutlineExtent = (side: FoldSide) => getExtent(previousOutline, SIDE_NORMALS[side]) + 2;
-  const [left, top] = [getOutlineExtent('left'), getOutlineExtent('far')];
-  const [width, height] = [left + getOutlineExtent('right'), top + getOutlineExtent('near')];
+  const left = getOutlineExtent('left');
+  const top = getOutlineExtent('far');
+  const width = left + getOutlineExtent('right');
+  const height = top + getOutlineExtent('near');
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={`${-left} ${-top} ${width} ${height}`}>

@@ -1,8 +1,8 @@
-import { WRAP_TECHNIQUES, type FoldSide, type WrapMethod } from '@/content/trays';
+import type { FoldSide, WrapMethod } from '@/content/trays';
 import { AppText, Caption, Column, Row } from '@/shared/components/ui';
 import { createStyleHook, radii, spacing } from '@/shared/theme';
 
-import { getOrderedSteps } from '../utils/foldOrder';
+import { getCorrectFoldOrder, getOrderedSteps } from '../utils/foldOrder';
 import { FoldDrawing } from './FoldDrawing';
 
 const DRAWING_SIZE = 120;
@@ -16,7 +16,7 @@ interface FoldSequenceProps {
 /** The wrap after each fold in turn. */
 export function FoldSequence({ method, foldOrder }: FoldSequenceProps) {
   const styles = useStyles();
-  const sides = foldOrder ?? WRAP_TECHNIQUES[method].steps.map(({ side }) => side);
+  const sides = foldOrder ?? getCorrectFoldOrder(method);
   return (
     <Column gap="sm">
       <Row wrap align="stretch">

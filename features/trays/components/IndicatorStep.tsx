@@ -1,6 +1,6 @@
 import { G, Path, Rect } from 'react-native-svg';
 
-import { WRAP_TECHNIQUES, type WrapMethod } from '@/content/trays';
+import type { WrapMethod } from '@/content/trays';
 import { ToolDisclaimer } from '@/shared/components/ui';
 import { useTheme } from '@/shared/theme';
 
@@ -11,6 +11,7 @@ import {
   type InternalPosition,
 } from '../types';
 import { foldWrap } from '../utils/foldGeometry';
+import { getCorrectFoldOrder } from '../utils/foldOrder';
 import type { StepProps } from './AssembleStep';
 import { PositionPicker, type PositionChoice } from './PositionPicker';
 import { TrayShape } from './TrayShape';
@@ -41,7 +42,7 @@ function IndicatorShape({ x, y, length, rotationDegrees }: IndicatorChoice) {
   const { colors } = useTheme();
   const stripes = Array.from(
     { length: Math.floor(length / STRIPE_SPACING) },
-    (_, index) => `M${-length / 2 + 1 + index * STRIPE_SPACING} 1.2 l1.2 -2.4`,
+    (_item, index) => `M${-length / 2 + 1 + index * STRIPE_SPACING} 1.2 l1.2 -2.4`,
   );
   return (
     <G transform={`translate(${x} ${y}) rotate(${rotationDegrees})`}>
@@ -52,8 +53,7 @@ function IndicatorShape({ x, y, length, rotationDegrees }: IndicatorChoice) {
 }
 
 function PackShape({ method }: { method: WrapMethod }) {
-  const sides = WRAP_TECHNIQUES[method].steps.map(({ side }) => side);
-  const { outline, flaps } = foldWrap(method, sides);
+  const { outline, flaps } = foldWrap(method, getCorrectFoldOrder(method));
   return (
     <G>
       <WrapLayer polygon={outline} strokeWidth={STROKE_WIDTH} />

@@ -56,13 +56,14 @@ function SavedTrayRow({ tray }: { tray: MyTray }) {
 function TemplateRow({ template }: { template: TrayTemplate }) {
   const units = useSetting('units');
   const { isLargeText } = useTheme();
-  const cover = findInstrument(template.coverInstrumentId);
+  const coverInstrument = findInstrument(template.coverInstrumentId);
   return (
     <ListRow
       title={template.name}
       subtitle={formatTraySummary({ items: template.items, containerId: 'none' }, units)}
       leading={
-        cover && !isLargeText && <InstrumentThumbnail instrument={cover} width={THUMBNAIL_WIDTH} />
+        coverInstrument &&
+        !isLargeText && <InstrumentThumbnail instrument={coverInstrument} width={THUMBNAIL_WIDTH} />
       }
       onPress={() => router.push(`/trays/new?templateId=${template.id}`)}
     />

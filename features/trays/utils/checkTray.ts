@@ -16,7 +16,7 @@ export interface Finding {
   step: BuilderStep;
 }
 
-export interface TrayCheck {
+interface TrayCheck {
   /** The tray passes when this is empty, whatever `advice` holds. */
   failures: Finding[];
   advice: Finding[];
@@ -47,9 +47,8 @@ function checkWeight(draft: TrayDraft, units: Units): Finding | null {
   const grossGrams = getGrossGrams(draft);
   const excessGrams = getExcessGrams(grossGrams);
   if (excessGrams === 0) return null;
-  const [excess, limit] = [excessGrams, WEIGHT_LIMIT_GRAMS].map((grams) =>
-    formatWeight(grams, units),
-  );
+  const excess = formatWeight(excessGrams, units);
+  const limit = formatWeight(WEIGHT_LIMIT_GRAMS, units);
   const reason = `It is ${excess} over the ${limit} limit. Heavy sets dry poorly and are unsafe to lift, so split this one in two.`;
   return { id: 'weight', step: 'assemble', title: 'The tray is too heavy', reason };
 }

@@ -13,7 +13,7 @@ export interface Flap {
   cuff: Polygon;
 }
 
-export interface FoldedWrap {
+interface FoldedWrap {
   /** The silhouette before the last fold. */
   previousOutline: Polygon;
   outline: Polygon;

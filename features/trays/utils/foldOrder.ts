@@ -7,6 +7,10 @@ import {
 } from '@/content/trays';
 import { shuffle, type RandomSource } from '@/shared/utils/random';
 
+export function getCorrectFoldOrder(method: WrapMethod): FoldSide[] {
+  return WRAP_TECHNIQUES[method].steps.map(({ side }) => side);
+}
+
 export function getOrderedSteps(method: WrapMethod, foldOrder: readonly FoldSide[]): FoldStep[] {
   const { steps } = WRAP_TECHNIQUES[method];
   return foldOrder.flatMap((side) => steps.filter((step) => step.side === side));

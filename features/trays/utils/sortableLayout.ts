@@ -12,15 +12,21 @@ export function moveItem<Item>(items: readonly Item[], fromIndex: number, toInde
   if (Math.min(fromIndex, toIndex) < 0 || Math.max(fromIndex, toIndex) >= items.length) {
     return movedItems;
   }
-  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
+  const removedItems = movedItems.splice(fromIndex, 1);
+  movedItems.splice(toIndex, 0, ...removedItems);
   return movedItems;
 }
 
 /** Returns the top of each row, followed by the bottom of the last row. */
 export function getRowOffsets(ids: readonly string[], heights: RowHeights): number[] {
   'worklet';
-  let offset = 0;
-  return [0, ...ids.map((id) => (offset += heights[id] ?? 0))];
+  const offsets = [0];
+  let bottom = 0;
+  for (const id of ids) {
+    bottom += heights[id] ?? 0;
+    offsets.push(bottom);
+  }
+  return offsets;
 }
 
 /** Returns the index at which the top of row `draggedId` would be nearest to `draggedTop`. */

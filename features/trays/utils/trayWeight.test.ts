@@ -32,8 +32,9 @@ it('totals the weights of the individual instruments', () => {
 
 it('gives the same total for any split and order of the items', () => {
   const property = fc.property(itemsArbitrary, fc.nat(10), (items, splitIndex) => {
-    const [head, tail] = [items.slice(0, splitIndex), items.slice(splitIndex).reverse()];
-    expect(getTotalGrams(tail) + getTotalGrams(head)).toBe(getTotalGrams(items));
+    const leadingItems = items.slice(0, splitIndex);
+    const trailingItems = items.slice(splitIndex).reverse();
+    expect(getTotalGrams(trailingItems) + getTotalGrams(leadingItems)).toBe(getTotalGrams(items));
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
