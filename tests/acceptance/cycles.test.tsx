@@ -1,13 +1,20 @@
 import { presetStore } from '@/features/cycles';
 
-import { launchOnboardedApp, press, restartApp, screen, typeText } from '../support/app';
+import {
+  confirmProgressReset,
+  launchOnboardedApp,
+  press,
+  restartApp,
+  screen,
+  typeText,
+} from '../support/app';
 
-const CALCULATOR = { scenario: 'subscribed', url: '/cycle-calculator' } as const;
+const LAUNCH_OPTIONS = { scenario: 'subscribed', url: '/cycle-calculator' } as const;
 
 const PRESET = { id: 'p1', name: 'Linens', cycleType: 'gravity', loadType: 'textiles', tempC: 132 };
 
 function launchWithPreset() {
-  return launchOnboardedApp({ ...CALCULATOR, collections: { presets: [PRESET] } });
+  return launchOnboardedApp({ ...LAUNCH_OPTIONS, collections: { presets: [PRESET] } });
 }
 
 it('acceptance check 7: gravity, wrapped, 121 °C is 30 minutes and shows as 250 °F', async () => {
@@ -27,13 +34,13 @@ it('acceptance check 7: gravity, wrapped, 121 °C is 30 minutes and shows as 250
 });
 
 it('starts in Fahrenheit under the US units setting', async () => {
-  await launchOnboardedApp({ ...CALCULATOR, settings: { units: 'us' } });
+  await launchOnboardedApp({ ...LAUNCH_OPTIONS, settings: { units: 'us' } });
 
   expect(screen.getByRole('radio', { name: '270 °F' })).toBeChecked();
 });
 
 it('shows no times for a combination outside the table', async () => {
-  await launchOnboardedApp(CALCULATOR);
+  await launchOnboardedApp(LAUNCH_OPTIONS);
   await press('121 °C', 'radio');
 
   expect(screen.getByText('Not a standard combination; follow the IFU.')).toBeOnTheScreen();
@@ -41,7 +48,7 @@ it('shows no times for a combination outside the table', async () => {
 });
 
 it('lengthens the exposure of an unwrapped load that is porous', async () => {
-  await launchOnboardedApp(CALCULATOR);
+  await launchOnboardedApp(LAUNCH_OPTIONS);
   await press('Gravity', 'radio');
   await press('Unwrapped', 'radio');
   expect(screen.getByLabelText('Exposure: 3 minutes')).toBeOnTheScreen();
@@ -54,30 +61,29 @@ it('lengthens the exposure of an unwrapped load that is porous', async () => {
 });
 
 it('defers to the IFU of a rigid container', async () => {
-  await launchOnboardedApp(CALCULATOR);
+  await launchOnboardedApp(LAUNCH_OPTIONS);
   await press('Rigid container', 'radio');
 
   expect(screen.getByText(/container’s IFU governs/)).toBeOnTheScreen();
 });
 
 it('changes the biological indicator requirement for an implant', async () => {
-  await launchOnboardedApp(CALCULATOR);
+  await launchOnboardedApp(LAUNCH_OPTIONS);
   await press('Load has an implant', 'switch');
 
   expect(screen.getByText(/Hold the implant until the BI reads negative/)).toBeOnTheScreen();
 });
 
 it('restores a saved preset after Reset progress and a restart', async () => {
-  await launchOnboardedApp(CALCULATOR);
+  await launchOnboardedApp(LAUNCH_OPTIONS);
   await press('Textiles', 'radio');
   await press('Load has an implant', 'switch');
   await press('Save as preset');
   await typeText('Name', ' Night linens ');
   await press('Save');
-  await restartApp({ ...CALCULATOR, url: '/settings' });
-  await press(/^Reset progress/);
-  await press('Delete my progress');
-  await restartApp(CALCULATOR);
+  await restartApp({ ...LAUNCH_OPTIONS, url: '/settings' });
+  await confirmProgressReset();
+  await restartApp(LAUNCH_OPTIONS);
   await press(/^Night linens/);
 
   expect(screen.getByLabelText('Dry: 5 to 20 minutes')).toBeOnTheScreen();
@@ -97,7 +103,7 @@ it('updates the open preset with changed inputs', async () => {
 });
 
 it('updates a default name with the inputs that it describes', async () => {
-  await launchOnboardedApp(CALCULATOR);
+  await launchOnboardedApp(LAUNCH_OPTIONS);
   await press('Save as preset');
   await press('Save');
   await press(/^Prevacuum 132/);

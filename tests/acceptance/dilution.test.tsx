@@ -2,7 +2,7 @@ import { productStore } from '@/features/dilution';
 
 import { launchOnboardedApp, press, restartApp, screen, typeText } from '../support/app';
 
-const CALCULATOR = { scenario: 'subscribed', url: '/dilution' } as const;
+const LAUNCH_OPTIONS = { scenario: 'subscribed', url: '/dilution' } as const;
 
 const PRODUCT = {
   id: 'p1',
@@ -15,7 +15,11 @@ const PRODUCT = {
 };
 
 function launchWithProduct(url: string) {
-  return launchOnboardedApp({ ...CALCULATOR, url, collections: { dilutionProducts: [PRODUCT] } });
+  return launchOnboardedApp({
+    ...LAUNCH_OPTIONS,
+    url,
+    collections: { dilutionProducts: [PRODUCT] },
+  });
 }
 
 async function selectProduct(name: RegExp) {
@@ -48,7 +52,7 @@ describe('calculator', () => {
   });
 
   it('acceptance check 6: a volume of 0 shows an error and no result', async () => {
-    await launchOnboardedApp(CALCULATOR);
+    await launchOnboardedApp(LAUNCH_OPTIONS);
     await typeText('Volume to make', '0');
 
     expect(screen.getByText('Enter a number greater than 0.')).toBeOnTheScreen();
@@ -56,7 +60,7 @@ describe('calculator', () => {
   });
 
   it('validates the volume limit again when the unit changes', async () => {
-    await launchOnboardedApp(CALCULATOR);
+    await launchOnboardedApp(LAUNCH_OPTIONS);
     await typeText('Volume to make', '26.42');
     await press('gal', 'radio');
     expect(screen.getByText(/^Enter 100 L/)).toBeOnTheScreen();
@@ -68,7 +72,7 @@ describe('calculator', () => {
   });
 
   it('accepts ounces per gallon and returns ounces under the US units setting', async () => {
-    await launchOnboardedApp({ ...CALCULATOR, settings: { units: 'us' } });
+    await launchOnboardedApp({ ...LAUNCH_OPTIONS, settings: { units: 'us' } });
     await press('Oz per gallon', 'radio');
     await typeText('Ounces per gallon of water', '4');
 
@@ -76,7 +80,7 @@ describe('calculator', () => {
   });
 
   it('carries the ratio over when its format is switched', async () => {
-    await launchOnboardedApp(CALCULATOR);
+    await launchOnboardedApp(LAUNCH_OPTIONS);
     await typeText('Water parts', '64');
     await press('Oz per gallon', 'radio');
 
@@ -85,7 +89,7 @@ describe('calculator', () => {
   });
 
   it('keeps an invalid typed ratio and its error while a product is selected', async () => {
-    await launchOnboardedApp(CALCULATOR);
+    await launchOnboardedApp(LAUNCH_OPTIONS);
     await typeText('Water parts', '1:128');
     await selectProduct(/^Quaternary ammonium, 1:256/);
     expectMix('3.9 mL', '996.1 mL');
@@ -99,7 +103,7 @@ describe('calculator', () => {
   });
 
   it('shows use conditions and no mix for a ready-to-use product', async () => {
-    await launchOnboardedApp(CALCULATOR);
+    await launchOnboardedApp(LAUNCH_OPTIONS);
     await selectProduct(/OPA.*manual/);
 
     for (const text of ['Do not dilute', '12 min', '20 °C', '0.3%', '14 days']) {
@@ -108,13 +112,18 @@ describe('calculator', () => {
     expectNoMix();
   });
 
-  it('opens the safety sheet and the safety data sheet reference', async () => {
-    await launchOnboardedApp({ ...CALCULATOR, url: '/dilution?productId=opa-manual' });
+  it('lists the safety topics of a high-level disinfectant', async () => {
+    await launchOnboardedApp({ ...LAUNCH_OPTIONS, url: '/dilution?productId=opa-manual' });
     await press(/^Safety/);
+
     for (const name of ['Hazards', 'PPE', 'First aid', 'High-level disinfection']) {
       expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
     }
+  });
 
+  it('opens the safety data sheet reference from the safety sheet', async () => {
+    await launchOnboardedApp({ ...LAUNCH_OPTIONS, url: '/dilution?productId=opa-manual' });
+    await press(/^Safety/);
     await press('The 16 SDS sections');
 
     expect(screen.getByText('Exposure controls and PPE')).toBeOnTheScreen();
@@ -122,26 +131,32 @@ describe('calculator', () => {
 });
 
 describe('saved products', () => {
-  it('saves the typed ratio, selects the product and keeps the typed volume', async () => {
-    await launchOnboardedApp(CALCULATOR);
-    await typeText('Water parts', '49');
-    await typeText('Volume to make', '2');
-    await press('Save as product');
-    await typeText('Product name', ' Sink 2 ');
-    await typeText(/^Contact time/, '3');
-    await press('Save product');
+  describe('a typed ratio saved as a product', () => {
+    beforeEach(async () => {
+      await launchOnboardedApp(LAUNCH_OPTIONS);
+      await typeText('Water parts', '49');
+      await typeText('Volume to make', '2');
+      await press('Save as product');
+      await typeText('Product name', ' Sink 2 ');
+      await typeText(/^Contact time/, '3');
+      await press('Save product');
+    });
 
-    expectMix('40.0 mL', '1,960.0 mL');
-    expect(screen.getByText('Contact time: 3 min')).toBeOnTheScreen();
+    it('is selected, with the typed volume kept', () => {
+      expectMix('40.0 mL', '1,960.0 mL');
+      expect(screen.getByText('Contact time: 3 min')).toBeOnTheScreen();
+    });
 
-    await restartApp(CALCULATOR);
-    await selectProduct(/^Sink 2,/);
+    it('is listed after a restart', async () => {
+      await restartApp(LAUNCH_OPTIONS);
+      await selectProduct(/^Sink 2,/);
 
-    expectMix('20.0 mL', '980.0 mL');
+      expectMix('20.0 mL', '980.0 mL');
+    });
   });
 
   it('saves a ready-to-use product with no ratio', async () => {
-    await launchOnboardedApp(CALCULATOR);
+    await launchOnboardedApp(LAUNCH_OPTIONS);
     await selectProduct(/^Add a product/);
     await typeText('Product name', 'Scope room');
     await press('Ready to use', 'switch');
@@ -153,7 +168,7 @@ describe('saved products', () => {
   });
 
   it('shows inline errors and a toast when an invalid form is submitted', async () => {
-    await launchOnboardedApp({ ...CALCULATOR, url: '/dilution/products/new' });
+    await launchOnboardedApp({ ...LAUNCH_OPTIONS, url: '/dilution/products/new' });
     await press('Save product');
 
     for (const text of ['Enter a name.', 'Enter a number.', 'Fix the marked fields, then save.']) {
@@ -201,9 +216,12 @@ describe('saved products', () => {
   });
 
   it('keeps the form open when 200 products are saved', async () => {
-    const dilutionProducts = Array.from({ length: 200 }, (_, id) => ({ ...PRODUCT, id: `${id}` }));
+    const dilutionProducts = Array.from({ length: 200 }, (_item, index) => ({
+      ...PRODUCT,
+      id: `${index}`,
+    }));
     const url = '/dilution/products/new?concentrateParts=1&waterParts=9';
-    await launchOnboardedApp({ ...CALCULATOR, url, collections: { dilutionProducts } });
+    await launchOnboardedApp({ ...LAUNCH_OPTIONS, url, collections: { dilutionProducts } });
     await typeText('Product name', 'Sink 201');
     await press('Save product');
 

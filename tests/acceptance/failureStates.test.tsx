@@ -11,7 +11,7 @@ import {
 } from '../support/app';
 import { device } from '../support/device';
 import { createFullHistory } from '../support/fullHistory';
-import { chooseOption, getActiveSession } from '../support/session';
+import { chooseOption, finishSessionEarly, getActiveSession } from '../support/session';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -74,8 +74,7 @@ it('offers to delete the oldest history when it is full, and finishes the sessio
   await launchOnboardedApp({ collections: createFullHistory() });
   await press(/^Quick Quiz/);
   await chooseOption('correct');
-  await press('Close');
-  await press('Finish with 1 answer');
+  await finishSessionEarly(1);
   await press('Delete oldest history and finish');
 
   expect(screen.getByText('1 of 1 correct')).toBeOnTheScreen();

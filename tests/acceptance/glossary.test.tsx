@@ -100,11 +100,15 @@ it('follows a drag along the letter index', async () => {
   expect(screen.getByRole('button', { name: /^Ratchet/ })).toBeOnTheScreen();
 });
 
-it('steps through the letters with a screen reader, and stops at the first', async () => {
+it('stops at the first letter with a screen reader', async () => {
   await openGlossary();
   await adjustLetter('decrement');
-  expect(getLetterIndex()).toHaveAccessibilityValue({ text: 'A' });
 
+  expect(getLetterIndex()).toHaveAccessibilityValue({ text: 'A' });
+});
+
+it('steps through the letters with a screen reader', async () => {
+  await openGlossary();
   await adjustLetter('increment');
   await adjustLetter('increment');
 

@@ -1,18 +1,22 @@
 import { fireEvent } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
-import { settingsCollection } from '@/features/preferences';
-
 import {
   advanceTime,
   launchApp,
   launchOnboardedApp,
   press,
-  TAB_ROLE,
   restartApp,
   screen,
+  TAB_ROLE,
 } from '../support/app';
-import { answerQuestions, chooseOption, getActiveSession, repeatOutcome } from '../support/session';
+import {
+  answerQuestions,
+  chooseOption,
+  finishSessionEarly,
+  getActiveSession,
+  repeatOutcome,
+} from '../support/session';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 1, 6, 23, 30) }));
 
@@ -81,58 +85,10 @@ describe('Home', () => {
     await press('Start 20 questions');
     const [missedId] = getActiveSession().questionIds;
     await answerQuestions(['wrong', ...repeatOutcome('correct', 9)]);
-    await press('Close');
-    await press('Finish with 10 answers');
+    await finishSessionEarly(10);
     await restartApp({ scenario: 'subscribed' });
     await press('Weak-Area Review, Patient Care Equipment · 90%');
 
     expect(getActiveSession().questionIds[0]).toBe(missedId);
-  });
-});
-
-describe('Settings', () => {
-  it('keeps each setting after a restart', async () => {
-    await launchOnboardedApp({ url: '/settings', settings: { examDate: '2027-03-01' } });
-    await press(/^CSPDT/, 'radio');
-    await press('Remove exam date');
-    await press(/^US/, 'radio');
-    await press('Dark', 'radio');
-    await press('Increase text size');
-    await press('Increase day start hour');
-    await press('Decrease daily maximum');
-    await restartApp();
-
-    expect(settingsCollection.getValue()).toEqual({
-      onboarded: true,
-      targetExam: 'board',
-      examDate: null,
-      units: 'us',
-      themeMode: 'dark',
-      textScale: 1.2,
-      dayStartHour: 1,
-      dailyQuestionLimit: 30,
-    });
-  });
-
-  it('resets progress only after a confirmation', async () => {
-    await launchOnboardedApp();
-    await press(/^Quick Quiz/);
-    await restartApp({ url: '/settings' });
-    await press(/^Reset progress/);
-    await press('Cancel');
-    expect(getActiveSession()).toBeDefined();
-
-    await press(/^Reset progress/);
-    await press('Delete my progress');
-    await press('Back');
-
-    expect(screen.queryByText('Continue session')).toBeNull();
-  });
-
-  it('explains the practice target in About the exams', async () => {
-    await launchOnboardedApp({ url: '/settings' });
-    await press('About the exams');
-
-    expect(screen.getByText(/Neither certifying body publishes/)).toBeOnTheScreen();
   });
 });

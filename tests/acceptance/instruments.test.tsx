@@ -6,6 +6,7 @@ import { advanceTime, launchOnboardedApp, press, pressTab, screen, typeText } fr
 import {
   answerQuestions,
   chooseOption,
+  finishSessionEarly,
   getActiveSession,
   getOptionIndex,
   getQuestionAt,
@@ -114,8 +115,7 @@ describe('the visual quiz', () => {
       await press('Start picture quiz');
       missedId = getQuestionAt().id;
       await answerQuestions(['wrong', 'correct']);
-      await press('Close');
-      await press('Finish with 2 answers');
+      await finishSessionEarly(2);
       await press('Close');
     });
 

@@ -5,14 +5,20 @@ import { QUESTIONS } from '@/content';
 import { createSession } from '@/features/sessions/utils/sessionTransitions';
 
 import { advanceTime, launchOnboardedApp, press, restartApp, screen } from '../support/app';
-import { chooseOption, getActiveSession, getQuestionAt, startMockExam } from '../support/session';
+import {
+  chooseOption,
+  getActiveSession,
+  getQuestionAt,
+  MOCK_EXAM_DURATION_MS,
+  startMockExam,
+} from '../support/session';
 
-async function passDeadline(): Promise<void> {
-  jest.setSystemTime(Date.now() + 3 * 60 * 60 * 1000);
+async function advancePastDeadline(): Promise<void> {
+  jest.setSystemTime(Date.now() + MOCK_EXAM_DURATION_MS);
   await advanceTime(1000);
 }
 
-async function tapAtFixedPosition(name: string | RegExp, timestamp: number): Promise<void> {
+async function pressAtFixedPosition(name: string | RegExp, timestamp: number): Promise<void> {
   const nativeEvent = { timestamp, pageX: 100, pageY: 400 };
   fireEvent.press(screen.getByRole('button', { name }), { nativeEvent });
   await advanceTime(500);
@@ -26,23 +32,23 @@ describe('during a mock exam', () => {
 
   it('does not let a double tap confirm the dialog that it opens', async () => {
     await restartApp({ scenario: 'subscribed' });
-    await tapAtFixedPosition(/^Quick Quiz/, 1_000_000);
-    await tapAtFixedPosition('Discard and start new', 1_000_150);
+    await pressAtFixedPosition(/^Quick Quiz/, 1_000_000);
+    await pressAtFixedPosition('Discard and start new', 1_000_150);
 
     expect(getActiveSession().kind).toBe('mock');
   });
 
-  it('withdraws the leave dialog when the time runs out', async () => {
+  it('closes the leave dialog when the time runs out', async () => {
     await press('Close');
-    await passDeadline();
+    await advancePastDeadline();
 
     expect(screen.queryByText('Leave the exam?')).toBeNull();
   });
 
-  it('holds back "Time is up" until an open overlay has closed', async () => {
+  it('defers "Time is up" until an open overlay has closed', async () => {
     await restartApp({ url: '/instruments/kelly', scenario: 'subscribed' });
     await press(/Enlarge picture$/);
-    await passDeadline();
+    await advancePastDeadline();
     expect(screen.queryByText('Time is up')).toBeNull();
 
     await press('Close');

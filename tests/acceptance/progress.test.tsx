@@ -2,7 +2,13 @@ import { createSampleHistory } from '@/dev/sampleHistory';
 import type { Session } from '@/features/history';
 
 import { launchOnboardedApp, press, pressTab, screen } from '../support/app';
-import { answerQuestions, chooseOption, getActiveSession, getQuestionAt } from '../support/session';
+import {
+  answerQuestions,
+  chooseOption,
+  finishSessionEarly,
+  getActiveSession,
+  getQuestionAt,
+} from '../support/session';
 
 function createMockSessions(correctCounts: number[], questionCount = 150): Session[] {
   const { sessions } = createSampleHistory({
@@ -75,8 +81,7 @@ it('practices the missed questions', async () => {
   await press(/^Quick Quiz/);
   const missedId = getQuestionAt().id;
   await answerQuestions(['wrong', 'correct']);
-  await press('Close');
-  await press('Finish with 2 answers');
+  await finishSessionEarly(2);
   await press('Close');
   await pressTab('Progress');
   await press('Missed questions, 1 to review');

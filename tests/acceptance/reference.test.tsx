@@ -115,7 +115,9 @@ describe('card', () => {
     await launchOnboardedApp({ url: `/cards/${card.id}`, scenario: 'subscribed' });
     await press('Practice 20 questions');
 
-    const cardIds = getActiveSession().questionIds.map((_, index) => getQuestionAt(index).cardId);
+    const cardIds = getActiveSession().questionIds.map(
+      (_item, index) => getQuestionAt(index).cardId,
+    );
     expect(cardIds).toEqual(Array(20).fill(card.id));
     expect(screen).toHavePathname('/session');
   });
@@ -129,12 +131,12 @@ describe('card', () => {
   });
 
   it('has no practice button when no question links to it', async () => {
-    const spy = jest.spyOn(cardQuestions, 'getCardQuestions').mockReturnValue([]);
+    const getCardQuestions = jest.spyOn(cardQuestions, 'getCardQuestions').mockReturnValue([]);
     await launchOnboardedApp({ url: `/cards/${freeCard.id}` });
 
     expect(screen.getByText(freeCard.examTip)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Practice/ })).toBeNull();
-    spy.mockRestore();
+    getCardQuestions.mockRestore();
   });
 });
 
@@ -148,7 +150,7 @@ describe('links under an explanation', () => {
   it.each([
     ['card', `Card: ${card?.title}`, String(card?.examTip)],
     ['term', `Definition of ${term?.term}`, String(term?.definition)],
-  ])('opens the %s and returns to the same question', async (_, linkName, expectedText) => {
+  ])('opens the %s and returns to the same question', async (_kind, linkName, expectedText) => {
     await launchOnboardedApp();
     const questionIds = questions.map(({ id }) => id);
     act(() => openSession(() => ({ kind: 'quick', mode: 'study', title: 'Quiz', questionIds })));

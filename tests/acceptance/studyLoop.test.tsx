@@ -5,12 +5,11 @@ import {
   answerQuestions,
   getActiveSession,
   getQuestionAt,
+  MOCK_EXAM_DURATION_MS,
   repeatOutcome,
   startMockExam,
   submitFromGrid,
 } from '../support/session';
-
-const THREE_HOURS_MS = 3 * 60 * 60 * 1000;
 
 it('acceptance check 1: a fresh install shows an empty Progress tab with no chart', async () => {
   await launchApp();
@@ -53,7 +52,7 @@ it('acceptance check 4: a mock exam reopened 3 hours later is expired and scored
   await startMockExam();
   await answerQuestions(['correct', 'correct', 'wrong']);
 
-  jest.setSystemTime(Date.now() + THREE_HOURS_MS);
+  jest.setSystemTime(Date.now() + MOCK_EXAM_DURATION_MS);
   await restartApp({ scenario: 'subscribed' });
   await press('See results');
 

@@ -12,18 +12,18 @@ import {
 } from '../support/session';
 
 const MS_PER_DAY = 86_400_000;
-const SUBSCRIBER: LaunchOptions = { scenario: 'subscribed' };
+const SUBSCRIBER_OPTIONS: LaunchOptions = { scenario: 'subscribed' };
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 1, 6, 12) }));
 
-function launchProgress(answerCount: number, options = SUBSCRIBER) {
+function launchProgressTab(answerCount: number, options = SUBSCRIBER_OPTIONS) {
   const collections = createSampleHistory({ answerCount, seed: 'plan', nowMs: Date.now() });
   return launchOnboardedApp({ url: '/progress', collections, ...options });
 }
 
 describe('the daily plan', () => {
   beforeEach(async () => {
-    await launchOnboardedApp({ ...SUBSCRIBER, settings: { dailyQuestionLimit: 10 } });
+    await launchOnboardedApp({ ...SUBSCRIBER_OPTIONS, settings: { dailyQuestionLimit: 10 } });
     await press('Start today’s plan');
   });
 
@@ -33,7 +33,7 @@ describe('the daily plan', () => {
 
   it('counts answers on Home and resumes with one tap', async () => {
     await answerQuestions(repeatOutcome('correct', 3));
-    await restartApp(SUBSCRIBER);
+    await restartApp(SUBSCRIBER_OPTIONS);
     expect(screen.getByLabelText('3 of 10 questions done today')).toBeOnTheScreen();
 
     await press('Finish today’s plan');
@@ -41,10 +41,10 @@ describe('the daily plan', () => {
     expect(screen.getByText('3 of 10')).toBeOnTheScreen();
   });
 
-  it('starts afresh on a later day and keeps the answers of the unfinished plan', async () => {
+  it('starts a new plan on a later day and keeps the answers of the unfinished plan', async () => {
     await answerQuestions(repeatOutcome('correct', 3));
     jest.setSystemTime(Date.now() + MS_PER_DAY);
-    await restartApp(SUBSCRIBER);
+    await restartApp(SUBSCRIBER_OPTIONS);
     await press('Start today’s plan');
 
     expect(screen.getByText('1 of 10')).toBeOnTheScreen();
@@ -64,7 +64,7 @@ describe('the daily plan', () => {
     await answerQuestions(['wrong', ...repeatOutcome('correct', 9)]);
     await press('See results');
     jest.setSystemTime(Date.now() + MS_PER_DAY);
-    await restartApp(SUBSCRIBER);
+    await restartApp(SUBSCRIBER_OPTIONS);
     await press('Start today’s plan');
 
     expect(getActiveSession().questionIds[0]).toBe(missedId);
@@ -80,25 +80,25 @@ it('starts a Quick Quiz from the main card for a free learner', async () => {
 
 describe('readiness', () => {
   it('says how many more answers it needs', async () => {
-    await launchProgress(20);
+    await launchProgressTab(20);
 
     expect(screen.getByText(/^Answer 40 more new questions/)).toBeOnTheScreen();
   });
 
   it('shows a range', async () => {
-    await launchProgress(400);
+    await launchProgressTab(400);
 
     expect(screen.getByText(/^\d+–\d+%$/)).toBeOnTheScreen();
   });
 
   it('dates its evidence once every question has been seen', async () => {
-    await launchProgress(QUESTIONS.length);
+    await launchProgressTab(QUESTIONS.length);
 
     expect(screen.getByText(/latest evidence is from February \d, 2027/)).toBeOnTheScreen();
   });
 
   it('is locked for a free learner', async () => {
-    await launchProgress(400, { scenario: 'free' });
+    await launchProgressTab(400, { scenario: 'free' });
     await press(/^Are you ready.*locked$/);
 
     expect(screen).toHavePathname('/paywall');
@@ -106,7 +106,7 @@ describe('readiness', () => {
 });
 
 it('starts practice from a subtopic of the coverage map', async () => {
-  await launchProgress(20);
+  await launchProgressTab(20);
   await press(/^Sterilization Process coverage/);
   await press(/^Practice Steam cycles/);
 
@@ -114,10 +114,10 @@ it('starts practice from a subtopic of the coverage map', async () => {
 });
 
 it('keeps the marks of a retaker after a restart', async () => {
-  await launchOnboardedApp({ ...SUBSCRIBER, settings: { targetExam: 'board' } });
+  await launchOnboardedApp({ ...SUBSCRIBER_OPTIONS, settings: { targetExam: 'board' } });
   await press(/^Retaking the exam/);
   await press('Life Science', 'switch');
-  await restartApp(SUBSCRIBER);
+  await restartApp(SUBSCRIBER_OPTIONS);
 
   expect(sectionMarksCollection.getValue()).toMatchObject([{ sectionName: 'Life Science' }]);
 });

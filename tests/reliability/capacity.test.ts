@@ -38,10 +38,12 @@ describe('with 50,000 answers in 5,000 sessions', () => {
     await settleWrites();
     storage.writeLog = [];
     for (let index = 0; index < 150; index += 1) {
-      for (const tap of [app.goToQuestion, app.toggleFlag, () => app.answerQuestion(index, 0)]) {
-        tap(index);
-        await settleWrites();
-      }
+      app.goToQuestion(index);
+      await settleWrites();
+      app.toggleFlag(index);
+      await settleWrites();
+      app.answerQuestion(index, 0);
+      await settleWrites();
     }
     expect(listWrittenKeys()).toEqual(Array(450).fill('activeSession'));
     expect(Math.max(...storage.writeLog.map(({ byteCount }) => byteCount))).toBeLessThan(32_000);

@@ -19,13 +19,13 @@ import {
   type ModelSession,
 } from './learnerModel';
 
-export interface System {
+interface SystemUnderTest {
   app: AppProcess;
   hasStorageFault: boolean;
 }
 
-type Step = (model: LearnerModel, system: System) => void | Promise<void>;
-export type Command = fc.AsyncCommand<LearnerModel, System>;
+type CommandStep = (model: LearnerModel, system: SystemUnderTest) => void | Promise<void>;
+type Command = fc.AsyncCommand<LearnerModel, SystemUnderTest>;
 
 const FREE_QUESTIONS = QUESTIONS.filter(({ free }) => free);
 
@@ -53,7 +53,7 @@ function assertInvariants(model: LearnerModel, app: AppProcess): void {
   expect(app.questionScheduleCollection.getValue().lastSessionId).toBe(sessionIds.at(-1) ?? null);
 }
 
-function createCommand(label: string, step: Step): Command {
+function createCommand(label: string, step: CommandStep): Command {
   return {
     check: () => true,
     toString: () => label,
@@ -190,7 +190,7 @@ const failWritesCommand = createCommand('failWrites', (_model, system) => {
   system.hasStorageFault = true;
 });
 
-/** After `writeCount` more writes the process is as good as terminated. */
+/** After `writeCount` more writes, no write settles, as if the process were terminated. */
 const createStallCommand = (writeCount: number) =>
   createCommand(`stallAfter(${writeCount})`, (_model, system) => {
     device.storage.remainingWriteCount = Math.min(device.storage.remainingWriteCount, writeCount);
@@ -207,25 +207,25 @@ export const restartCommand = createCommand('restart', async (model, system) => 
   system.app = await restartProcess();
   system.hasStorageFault = false;
   const snapshot = readSnapshot(system.app);
-  // Compared apart, because Reset progress overtakes a waiting write of the entitlement.
+  // Compared separately, because Reset progress runs ahead of a pending write of the entitlement.
   const { restorableSnapshots } = model;
   expect(restorableSnapshots.map(({ progress }) => progress)).toContainEqual(snapshot.progress);
   expect(restorableSnapshots.map(({ account }) => account)).toContainEqual(snapshot.account);
   model.markStored(snapshot);
 });
 
-const questionIndex = fc.nat(4);
-const clockOffsetMs = fc.constantFrom(MS_PER_HOUR - 1, MS_PER_HOUR, MS_PER_DAY, -MS_PER_DAY);
+const questionIndexArbitrary = fc.nat(4);
+const clockOffsetArbitrary = fc.constantFrom(MS_PER_HOUR - 1, MS_PER_HOUR, MS_PER_DAY, -MS_PER_DAY);
 
 const WEIGHTED_COMMANDS: [weight: number, fc.Arbitrary<Command>][] = [
   [6, fc.constantFrom('quick', 'test', 'mock').map(createStartCommand)],
-  [9, fc.tuple(questionIndex, fc.nat(3)).map(createAnswerCommand)],
-  [2, questionIndex.map(createFlagCommand)],
+  [9, fc.tuple(questionIndexArbitrary, fc.nat(3)).map(createAnswerCommand)],
+  [2, questionIndexArbitrary.map(createFlagCommand)],
   [1, fc.constantFrom(...listIds(FREE_QUESTIONS).slice(0, 3)).map(createBookmarkCommand)],
   [4, fc.constant(submitCommand)],
   [1, fc.constant(discardCommand)],
   [1, fc.constant(tickCommand)],
-  [3, clockOffsetMs.map(createClockCommand)],
+  [3, clockOffsetArbitrary.map(createClockCommand)],
   [1, fc.constant(resetCommand)],
   [1, fc.constantFrom(MS_PER_DAY, -1).map(createEntitlementCommand)],
   [1, fc.constant(failWritesCommand)],

@@ -59,9 +59,9 @@ describe('with a stored history', () => {
     ['a newer format', '{"formatVersion":2,"data":[]}'],
   ])('when answers holds %s', (_description, text) => {
     const listRecoveryTexts = () =>
-      [...storage.values].flatMap(([key, value]) =>
-        key.startsWith('recovery.answers.') ? value : [],
-      );
+      [...storage.values]
+        .filter(([key]) => key.startsWith('recovery.answers.'))
+        .map(([, value]) => value);
 
     beforeEach(() => void storage.values.set('answers', text));
 

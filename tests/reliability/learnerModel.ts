@@ -15,7 +15,7 @@ export interface ModelSession {
   responses: ModelResponse[];
 }
 
-export interface FinishedModelSession {
+interface FinishedModelSession {
   id: string;
   state: 'submitted' | 'expired';
   correctCount: number;
@@ -23,19 +23,19 @@ export interface FinishedModelSession {
 }
 
 /** What Reset progress removes. */
-export interface Progress {
+interface Progress {
   activeSession: ModelSession | null;
   finishedSessions: FinishedModelSession[];
   bookmarkIds: string[];
 }
 
 /** What Reset progress keeps. */
-export interface Account {
+interface Account {
   accessExpiresAt: number | null;
   hasUsedFreeMockExam: boolean;
 }
 
-export interface Snapshot {
+interface Snapshot {
   progress: Progress;
   account: Account;
 }

@@ -25,10 +25,10 @@ const freeMockExam = { ...mockExam, isFreeMockExam: true };
 
 type Action = (app: AppProcess) => void;
 
-const submit: Action = (app) => app.submitSession();
+const submitSession: Action = (app) => app.submitSession();
 
 /** Sets the clock back afterwards, so that only the stored state can keep the exam expired. */
-const expire: Action = (app) => {
+const expireSession: Action = (app) => {
   jest.setSystemTime(NOW_MS + 4 * MS_PER_HOUR);
   app.expireSessionIfDue();
   jest.setSystemTime(NOW_MS);
@@ -52,12 +52,12 @@ async function runUntilTermination(
 }
 
 describe.each<[string, ActiveSession, Action]>([
-  ['submitting a quiz', studySession, submit],
+  ['submitting a quiz', studySession, submitSession],
   ['finishing a quiz early', studySession, (app) => app.finishSessionEarly()],
-  ['submitting a mock exam', mockExam, submit],
-  ['the expiry of a mock exam', mockExam, expire],
-  ['submitting the free mock exam', freeMockExam, submit],
-  ['the expiry of the free mock exam', freeMockExam, expire],
+  ['submitting a mock exam', mockExam, submitSession],
+  ['the expiry of a mock exam', mockExam, expireSession],
+  ['submitting the free mock exam', freeMockExam, submitSession],
+  ['the expiry of the free mock exam', freeMockExam, expireSession],
 ])('%s', (_description, session, action) => {
   it('writes sessions and answers once each', async () => {
     const { writtenKeys } = await runUntilTermination(session, action, Infinity);
@@ -87,12 +87,12 @@ describe.each<[string, ActiveSession, Action]>([
 });
 
 describe('Reset progress', () => {
-  const reset: Action = (app) => app.resetProgress();
+  const resetProgress: Action = (app) => app.resetProgress();
 
   it('is all or nothing', async () => {
-    const { valuesBefore } = await runUntilTermination(studySession, reset, 0);
+    const { valuesBefore } = await runUntilTermination(studySession, resetProgress, 0);
     expect(getCollectionValues(await startProcess())).toEqual(valuesBefore);
-    const { valuesAfter } = await runUntilTermination(studySession, reset, 1);
+    const { valuesAfter } = await runUntilTermination(studySession, resetProgress, 1);
     expect(valuesAfter).toMatchObject({ activeSession: null, sessions: [], answers: [] });
     expect(getCollectionValues(await startProcess())).toEqual(valuesAfter);
   });
@@ -100,7 +100,10 @@ describe('Reset progress', () => {
   it.each([2, 3, 4])(
     'is not undone by the pending writes of a finish, with termination at write %i',
     async (writeCount) => {
-      const submitAndReset: Action = (app) => [submit, reset].forEach((action) => action(app));
+      const submitAndReset: Action = (app) => {
+        submitSession(app);
+        resetProgress(app);
+      };
       const { valuesAfter } = await runUntilTermination(studySession, submitAndReset, writeCount);
       expect(getCollectionValues(await startProcess())).toEqual(valuesAfter);
     },

@@ -2,12 +2,12 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { AppState, Platform, type AppStateStatus, type Role } from 'react-native';
 
 import { createFakeBilling, type FakeBillingOptions, type FakeStore } from '@/dev/billing.fake';
-import { createStorageEntries, type StoredState } from '@/dev/storedValues';
+import type { StoredState } from '@/dev/storedValues';
 import { NativeDatePicker } from '@/features/preferences';
 import { AppProviders } from '@/shell/AppProviders';
 import { TAB_ROLE } from '@/shell/CapsuleTabBar';
 
-import { device } from './device';
+import { seedStorage } from './seedStorage';
 
 export { screen, TAB_ROLE };
 
@@ -41,7 +41,7 @@ export async function launchApp({ url = '/', ...billingOptions }: LaunchOptions 
 
 /** Launches past onboarding. Pass `scenario: 'subscribed'` for full access. */
 export function launchOnboardedApp(options: LaunchOptions & StoredState = {}): Promise<FakeStore> {
-  createStorageEntries(options).forEach(([key, text]) => device.storage.values.set(key, text));
+  seedStorage(options);
   return launchApp(options);
 }
 
@@ -54,6 +54,12 @@ export async function restartApp(options?: LaunchOptions): Promise<FakeStore> {
 export async function press(name: string | RegExp, role: Role = 'button'): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(PRESS_INTERVAL_MS);
+}
+
+/** Starts on the Settings screen. */
+export async function confirmProgressReset(): Promise<void> {
+  await press(/^Reset progress/);
+  await press('Delete my progress');
 }
 
 export function pressTab(name: string): Promise<void> {

@@ -1,9 +1,10 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { createStorageEntries, type StoredState } from '@/dev/storedValues';
+import type { StoredState } from '@/dev/storedValues';
 
 import { device } from './device';
+import { seedStorage } from './seedStorage';
 import { NOW_MS } from './studyFixtures';
 
 const FEATURES_DIRECTORY = path.join(__dirname, '../../features');
@@ -66,11 +67,7 @@ export function loadProcess(): AppProcess {
 
 /** Starts the app without its screens, on the device's storage plus `storedState`. */
 export async function startProcess(storedState?: StoredState): Promise<AppProcess> {
-  if (storedState) {
-    createStorageEntries(storedState).forEach(([key, text]) =>
-      device.storage.values.set(key, text),
-    );
-  }
+  if (storedState) seedStorage(storedState);
   const app = loadProcess();
   await app.startApp();
   app.subscribeScheduleToHistory();

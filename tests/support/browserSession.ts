@@ -6,7 +6,7 @@ import { getOptionOrder } from '@/features/sessions/utils/optionOrder';
 
 import { press } from './browser';
 
-export async function readActiveSession(page: Page): Promise<ActiveSession> {
+async function readActiveSession(page: Page): Promise<ActiveSession> {
   return page.evaluate(() => JSON.parse(localStorage.getItem('activeSession') ?? '').data);
 }
 

@@ -9,18 +9,18 @@ export function findLayoutProblems(): string[] {
   const problems = new Set<string>();
   const topLayer = [...document.querySelectorAll('[aria-modal=true]')].pop() ?? document.body;
 
-  function isShown(element: Element): boolean {
+  function isVisible(element: Element): boolean {
     const { width, height } = element.getBoundingClientRect();
     return width > 0 && height > 0 && !element.closest('[aria-hidden=true], svg');
   }
 
-  /** Text in a horizontal scroller or under a line limit is cut off on purpose. */
-  function isCutOnPurpose(element: Element | null): boolean {
+  /** Text in a horizontal scroller or under a line limit is clipped intentionally. */
+  function isIntentionallyClipped(element: Element | null): boolean {
     if (!element) return false;
     const { overflowX, textOverflow, webkitLineClamp } = getComputedStyle(element);
-    const isIntended =
+    const isClipped =
       overflowX === 'auto' || textOverflow === 'ellipsis' || webkitLineClamp !== 'none';
-    return isIntended || isCutOnPurpose(element.parentElement);
+    return isClipped || isIntentionallyClipped(element.parentElement);
   }
 
   function checkControl(control: Element): void {
@@ -49,11 +49,11 @@ export function findLayoutProblems(): string[] {
     }
   }
 
-  [...topLayer.querySelectorAll(CONTROL_SELECTOR)].filter(isShown).forEach(checkControl);
+  [...topLayer.querySelectorAll(CONTROL_SELECTOR)].filter(isVisible).forEach(checkControl);
   const walker = document.createTreeWalker(topLayer, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const element = walker.currentNode.parentElement;
-    if (element && isShown(element) && !isCutOnPurpose(element))
+    if (element && isVisible(element) && !isIntentionallyClipped(element))
       checkText(walker.currentNode, element);
   }
   return [...problems];

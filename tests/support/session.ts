@@ -1,13 +1,12 @@
-import { act } from 'expo-router/testing-library';
-
 import { findQuestion, type Question } from '@/content';
 import { activeSessionCollection, type ActiveSession } from '@/features/sessions';
-import { answerQuestion } from '@/features/sessions/stores/activeSessionStore';
 import { getOptionOrder, OPTION_LETTERS } from '@/features/sessions/utils/optionOrder';
 
 import { press } from './app';
 
-export type Outcome = 'correct' | 'wrong';
+type Outcome = 'correct' | 'wrong';
+
+export const MOCK_EXAM_DURATION_MS = 3 * 60 * 60 * 1000;
 
 export function getActiveSession(): ActiveSession {
   const session = activeSessionCollection.getValue();
@@ -40,15 +39,6 @@ export async function answerQuestions(outcomes: readonly Outcome[]): Promise<voi
   }
 }
 
-/** Answers from the first question through the store, for tests about what follows. */
-export function fillAnswers(outcomes: readonly Outcome[]): void {
-  act(() =>
-    outcomes.forEach((outcome, index) =>
-      answerQuestion(index, getOptionIndex(getQuestionAt(index), outcome)),
-    ),
-  );
-}
-
 export function repeatOutcome(outcome: Outcome, count: number): Outcome[] {
   return Array.from({ length: count }, () => outcome);
 }
@@ -62,4 +52,10 @@ export async function submitFromGrid(): Promise<void> {
   await press('All questions');
   await press('Review and submit');
   await press('Submit');
+}
+
+/** Finishes through the leave dialog, whose button states `answerCount`. */
+export async function finishSessionEarly(answerCount: number): Promise<void> {
+  await press('Close');
+  await press(`Finish with ${answerCount} ${answerCount === 1 ? 'answer' : 'answers'}`);
 }

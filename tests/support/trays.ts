@@ -27,7 +27,7 @@ export function createItems(itemCount: number, qty = 1): TrayItem[] {
 
 /** Returns items that weigh exactly `totalGrams`, heaviest first, by dynamic programming. */
 export function createItemsWeighing(totalGrams: number): TrayItem[] {
-  const instruments = [...INSTRUMENTS].sort((a, b) => b.weightGrams - a.weightGrams);
+  const instruments = [...INSTRUMENTS].sort((left, right) => right.weightGrams - left.weightGrams);
   const idsByGrams: (string[] | undefined)[] = [[]];
   for (let grams = 1; grams <= totalGrams; grams += 1) {
     const heaviest = instruments.find(({ weightGrams }) => idsByGrams[grams - weightGrams]);
