@@ -2,15 +2,16 @@ import { z } from 'zod/v3';
 
 import { createCollection } from '@/shared/services/storage';
 
-import { sessionSchema, type Answer, type AnswerGroup, type History, type Session } from '../types';
+import type { Answer, AnswerGroup, History, Session } from '../types';
 import { decodeAnswerGroup, isAnswerGroup } from '../utils/answerGroups';
 import { appendSession, removeOldestHistory } from '../utils/historyUpdates';
+import { isSession } from '../utils/isSession';
 
 /** Both collections are in the order in which the sessions finished. */
 export const sessionsCollection = createCollection<readonly Session[]>({
   key: 'sessions',
   displayName: 'session history',
-  schema: z.array(sessionSchema),
+  schema: z.custom<Session[]>((value) => Array.isArray(value) && value.every(isSession)),
   defaultValue: [],
 });
 

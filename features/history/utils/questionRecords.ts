@@ -19,31 +19,55 @@ export interface QuestionRecord {
 /** One record per answered question id, in the order of first answers. */
 export type QuestionRecords = ReadonlyMap<string, QuestionRecord>;
 
-function applyAnswer(record: QuestionRecord | undefined, answer: Answer): QuestionRecord {
-  return {
-    answerCount: (record?.answerCount ?? 0) + 1,
-    correctCount: (record?.correctCount ?? 0) + (answer.correct ? 1 : 0),
-    remainingReviewCount: answer.correct
-      ? Math.max((record?.remainingReviewCount ?? 0) - 1, 0)
-      : REQUIRED_REVIEW_COUNT,
-    isFirstAnswerCorrect: record?.isFirstAnswerCorrect ?? answer.correct,
-    firstAnsweredAt: record?.firstAnsweredAt ?? answer.answeredAt,
-    lastAnsweredAt: answer.answeredAt,
-  };
+/** Mutates the question's record, so that a long history allocates no object per answer. */
+function applyAnswer(
+  records: Map<string, QuestionRecord>,
+  questionId: string,
+  isCorrect: boolean,
+  answeredAt: number,
+): void {
+  let record = records.get(questionId);
+  if (!record) {
+    record = {
+      answerCount: 0,
+      correctCount: 0,
+      remainingReviewCount: 0,
+      isFirstAnswerCorrect: isCorrect,
+      firstAnsweredAt: answeredAt,
+      lastAnsweredAt: answeredAt,
+    };
+    records.set(questionId, record);
+  }
+  record.answerCount += 1;
+  record.correctCount += isCorrect ? 1 : 0;
+  record.remainingReviewCount = isCorrect
+    ? Math.max(record.remainingReviewCount - 1, 0)
+    : REQUIRED_REVIEW_COUNT;
+  record.lastAnsweredAt = answeredAt;
 }
 
 /** Returns `records` with `answers` applied in order. Unanswered questions change nothing. */
 export function addAnswers(records: QuestionRecords, answers: readonly Answer[]): QuestionRecords {
   const nextRecords = new Map(records);
-  answers.forEach((answer) => {
-    if (answer.chosenIndex === null) return;
-    nextRecords.set(answer.questionId, applyAnswer(nextRecords.get(answer.questionId), answer));
+  answers.forEach(({ questionId, chosenIndex, correct, answeredAt }) => {
+    if (chosenIndex === null) return;
+    const record = nextRecords.get(questionId);
+    if (record) nextRecords.set(questionId, { ...record });
+    applyAnswer(nextRecords, questionId, correct, answeredAt);
   });
   return nextRecords;
 }
 
-export const getFinishedRecords = memoizeLast((answerGroups: readonly AnswerGroup[]) =>
-  addAnswers(new Map(), answerGroups.flatMap(decodeAnswerGroup)),
+export const getFinishedRecords = memoizeLast(
+  (answerGroups: readonly AnswerGroup[]): QuestionRecords => {
+    const records = new Map<string, QuestionRecord>();
+    for (const group of answerGroups) {
+      decodeAnswerGroup(group).forEach(({ questionId, chosenIndex, correct, answeredAt }) => {
+        if (chosenIndex !== null) applyAnswer(records, questionId, correct, answeredAt);
+      });
+    }
+    return records;
+  },
 );
 
 /** The questions of every finished session, answered or not. */
