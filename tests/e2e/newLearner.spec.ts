@@ -41,7 +41,7 @@ test('a new learner takes a quiz and a full mock exam across a reload', async ({
     await press(page, 'Start exam');
     await answerQuestions(page, 75);
     await page.reload();
-    await expect(page.getByText('75 of 150')).toBeVisible();
+    await expect(page.getByRole('heading', { name: '75 of 150' })).toBeVisible();
     await press(page, 'Next question');
     await answerQuestions(page, 75);
     await press(page, 'Finish');

@@ -94,6 +94,9 @@ test('mock exam', async ({ page }) => {
   await press(page, 'Next question');
   await press(page, 'All questions');
   await captureScreen(page, 'mock-grid');
+  await press(page, 'Question 30, unanswered');
+  await press(page, 'All questions');
+  await captureScreen(page, 'mock-grid-scrolled');
   await press(page, 'Review and submit');
   await captureScreen(page, 'mock-summary');
   await press(page, 'Submit');

@@ -55,7 +55,7 @@ test('saved and blank trays', async ({ page }) => {
   await captureScreen(page, 'trays-indicators-square');
   await press(page, 'Check');
   await captureScreen(page, 'trays-passed');
-  await press(page, 'Save as My Tray');
+  await press(page, 'Save changes');
   await captureScreen(page, 'trays-save');
   await press(page, 'Cancel');
   await press(page, 'Back');

@@ -36,9 +36,11 @@ function signalOutcome({ options, correctIndex }: Question, chosenIndex: number)
 interface ActiveQuestionProps {
   session: ActiveSession;
   question: Question;
+  /** The session has ended, and the screen is about to be removed. */
+  isLeaving: boolean;
 }
 
-export function ActiveQuestion({ session, question }: ActiveQuestionProps) {
+export function ActiveQuestion({ session, question, isLeaving }: ActiveQuestionProps) {
   const [overviewPage, setOverviewPage] = useState<OverviewPage | null>(null);
   const { currentIndex, questionIds, mode, startedAt, timeLimitSec } = session;
   const response = session.responses[currentIndex];
@@ -98,7 +100,7 @@ export function ActiveQuestion({ session, question }: ActiveQuestionProps) {
         {session.kind === 'visual' && <ToolDisclaimer />}
       </Screen>
       {isTimed && <KeepAwake />}
-      {overviewPage && (
+      {overviewPage && !isLeaving && (
         <SessionOverviewSheet
           session={session}
           initialPage={overviewPage}

@@ -56,6 +56,13 @@ function listCells(session: ActiveSession, filter: GridFilter): Cell[] {
   return cells;
 }
 
+/** FlashList mounts a few items per layout pass, so whole rows fill the sheet in far fewer passes. */
+function splitIntoRows(cells: Cell[], columnCount: number): Cell[][] {
+  return Array.from({ length: Math.ceil(cells.length / columnCount) }, (_row, rowIndex) =>
+    cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
 function getCellColor({ isCurrent, isFlagged, isAnswered }: Cell): ColorName {
   if (isCurrent) return 'onSelection';
   if (isFlagged) return 'warning';
@@ -124,11 +131,17 @@ export function QuestionGrid({ session, filter, onFilterChange, onSelect }: Ques
       <View style={styles.grid}>
         <FlashList
           key={filter}
-          data={listCells(session, filter)}
-          numColumns={columnCount}
-          initialScrollIndex={filter === 'all' ? firstVisibleRow * columnCount : undefined}
-          keyExtractor={({ index }) => String(index)}
-          renderItem={({ item }) => <GridCell cell={item} onPress={() => onSelect(item.index)} />}
+          data={splitIntoRows(listCells(session, filter), columnCount)}
+          initialScrollIndex={filter === 'all' && firstVisibleRow > 0 ? firstVisibleRow : undefined}
+          renderItem={({ item: cells }) => (
+            <View style={styles.row}>
+              {cells.map((cell, columnIndex) => (
+                <View key={columnIndex} style={{ width: `${100 / columnCount}%` }}>
+                  <GridCell cell={cell} onPress={() => onSelect(cell.index)} />
+                </View>
+              ))}
+            </View>
+          )}
           ListEmptyComponent={EMPTY_STATES[filter]}
         />
       </View>
@@ -138,6 +151,7 @@ export function QuestionGrid({ session, filter, onFilterChange, onSelect }: Ques
 
 const useStyles = createStyleHook(({ colors }) => ({
   grid: { flex: 1, marginHorizontal: -spacing.xs },
+  row: { flexDirection: 'row' },
   cell: {
     height: 50,
     margin: spacing.xs,

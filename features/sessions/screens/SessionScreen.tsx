@@ -15,34 +15,36 @@ import { activeSessionCollection, unlockSessionIfEntitled } from '../stores/acti
 import { getUnlockedCount } from '../utils/sessionTransitions';
 
 /** Leaves for the results of a session that ended, or goes back from one that was discarded. */
-function SessionExit({ sessionId }: { sessionId: string | undefined }) {
+function useSessionExit(sessionId: string | undefined, isActive: boolean): void {
   useFocusEffect(
     useCallback(() => {
+      if (isActive) return;
       const isFinished = sessionsCollection.getValue().some(({ id }) => id === sessionId);
       if (isFinished) router.replace(`/results/${sessionId}`);
       else navigateBack();
-    }, [sessionId]),
+    }, [sessionId, isActive]),
   );
-  return <Screen />;
 }
 
 export function SessionScreen() {
-  const session = activeSessionCollection.useValue();
-  // Outlives the session, so that the screen can lead to its results.
-  const [sessionId, setSessionId] = useState(session?.id);
-  if (session && session.id !== sessionId) setSessionId(session.id);
+  const activeSession = activeSessionCollection.useValue();
+  // Outlives `activeSession`, so that the screen is not blank while it leaves for the results.
+  const [session, setSession] = useState(activeSession);
+  if (activeSession && activeSession !== session) setSession(activeSession);
+  const isActive = activeSession !== null;
+  useSessionExit(session?.id, isActive);
   useEffect(() => registerSessionScreen(), []);
   const { hasFullAccess } = useAccess();
   useLayoutEffect(() => {
     if (hasFullAccess) unlockSessionIfEntitled();
-  }, [hasFullAccess, sessionId]);
+  }, [hasFullAccess, session?.id]);
 
   const question = findQuestion(session?.questionIds[session.currentIndex]);
-  if (!session) return <SessionExit sessionId={sessionId} />;
+  if (!session) return <Screen />;
   if (session.state !== 'inProgress') return <HistoryFullScreen />;
   if (!question) throw new Error(`Session ${session.id} has no question at its currentIndex`);
   if (session.currentIndex >= getUnlockedCount(session) && !hasFullAccess) {
     return <Paywall onClose={() => offerFreeResults(session)} />;
   }
-  return <ActiveQuestion session={session} question={question} />;
+  return <ActiveQuestion session={session} question={question} isLeaving={!isActive} />;
 }
