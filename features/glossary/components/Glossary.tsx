@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 
 import { TERMS } from '@/content';
-import { EmptyState, ListSeparator, useTabBarPadding } from '@/shared/components/ui';
+import { EmptyState, SearchResultList, useTabBarPadding } from '@/shared/components/ui';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { formatCount } from '@/shared/utils/formatCount';
 import { normalizeSearchText } from '@/shared/utils/searchText';
@@ -27,15 +26,12 @@ export function Glossary({ query, onClearQuery }: GlossaryProps) {
 
   if (!results) return <AlphabeticalTermList sortedTerms={sortedTerms} />;
   return (
-    <FlashList
-      // Returns to the best result when the query changes.
-      key={query}
+    <SearchResultList
+      query={query}
       data={results}
-      keyExtractor={({ id }) => id}
       renderItem={({ item, index }) =>
         index === 0 ? <ExpandedTermCard term={item} /> : <TermCard term={item} />
       }
-      ItemSeparatorComponent={ListSeparator}
       ListEmptyComponent={
         <EmptyState
           icon={SearchX}
@@ -44,8 +40,6 @@ export function Glossary({ query, onClearQuery }: GlossaryProps) {
           action={{ label: 'Show all terms', variant: 'outlined', onPress: onClearQuery }}
         />
       }
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={tabBarPadding}
     />
   );

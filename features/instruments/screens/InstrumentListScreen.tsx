@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -13,10 +12,10 @@ import {
   ChipGroup,
   Column,
   EmptyState,
-  ListSeparator,
   RowGroup,
   Screen,
   SearchField,
+  SearchResultList,
   ToolDisclaimer,
   type Choice,
 } from '@/shared/components/ui';
@@ -85,14 +84,10 @@ function InstrumentList() {
 
   return (
     <Screen title="Instrument ID" subheader={filters} footer={footer} isScrollable={false}>
-      <FlashList
+      <SearchResultList
         key={category}
+        query={query}
         data={instruments}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={ListSeparator}
         ListEmptyComponent={emptyState}
         ListFooterComponent={ToolDisclaimer}
         contentContainerStyle={styles.list}

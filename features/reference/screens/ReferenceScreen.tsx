@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
-import { useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 
 import { Glossary } from '@/features/glossary';
 import { CardLibrary } from '@/features/regulations';
@@ -20,6 +20,9 @@ const SEGMENT_CHOICES: Choice<Segment>[] = [
   { value: 'cards', label: 'Cards' },
   { value: 'glossary', label: 'Glossary' },
 ];
+
+/** Memoized, so that a keystroke renders the list only for the deferred query. */
+const SEGMENT_CONTENTS = { cards: memo(CardLibrary), glossary: memo(Glossary) };
 
 function FlashcardsButton() {
   const { isLargeText } = useTheme();
@@ -41,7 +44,8 @@ export function ReferenceScreen() {
   const [segment, setSegment] = useState<Segment>('cards');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const SegmentContent = segment === 'cards' ? CardLibrary : Glossary;
+  const clearQuery = useCallback(() => setQuery(''), []);
+  const SegmentContent = SEGMENT_CONTENTS[segment];
   return (
     <TabScreen title="Reference" headerRight={<FlashcardsButton />} isScrollable={false}>
       <SegmentedControl
@@ -55,7 +59,7 @@ export function ReferenceScreen() {
         value={query}
         onChangeText={setQuery}
       />
-      <SegmentContent query={deferredQuery} onClearQuery={() => setQuery('')} />
+      <SegmentContent query={deferredQuery} onClearQuery={clearQuery} />
     </TabScreen>
   );
 }

@@ -10,6 +10,7 @@ import {
   Heading,
   IconTile,
   Row,
+  RowGroup,
   type Choice,
 } from '@/shared/components/ui';
 import { useTheme } from '@/shared/theme';
@@ -17,7 +18,7 @@ import { formatCount } from '@/shared/utils/formatCount';
 
 import { CARD_BODIES, CARD_GROUPS } from '../cardGroups';
 import { getCardQuestions } from '../utils/cardQuestions';
-import { CardRows } from './CardRows';
+import { CardRow } from './CardRow';
 
 const FILTER_CHOICES: Choice<CardBody | null>[] = [
   { value: null, label: 'All' },
@@ -46,7 +47,11 @@ function CardGroupSection({ body }: { body: CardBody }) {
           <Caption>{description}</Caption>
         </Column>
       </Row>
-      <CardRows cards={cards} getSubtitle={formatQuestionCount} />
+      <RowGroup>
+        {cards.map((card) => (
+          <CardRow key={card.id} card={card} subtitle={formatQuestionCount(card)} />
+        ))}
+      </RowGroup>
     </Column>
   );
 }

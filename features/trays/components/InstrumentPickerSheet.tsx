@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
@@ -20,6 +19,7 @@ import {
   Icon,
   ListRow,
   SearchField,
+  SearchResultList,
   Sheet,
 } from '@/shared/components/ui';
 
@@ -86,13 +86,10 @@ export function InstrumentPickerSheet({ draft, onAdd, onClose }: InstrumentPicke
   return (
     <Sheet title="Add instruments" isScrollable={false} footer={footer} onClose={onClose}>
       <SearchField label="Search instruments" value={query} onChangeText={setQuery} />
-      <FlashList
-        key={query}
+      <SearchResultList
+        query={query}
         data={matches}
         extraData={draft.items}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <PickerRow instrument={item} qty={getQuantity(draft.items, item.id)} onAdd={onAdd} />

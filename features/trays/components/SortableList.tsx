@@ -1,4 +1,12 @@
-import { memo, useCallback, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -7,6 +15,9 @@ import { spacing } from '@/shared/theme';
 
 import { useDragController } from '../hooks/useDragController';
 import { SortableRow, type RowPosition } from './SortableRow';
+
+/** Enough to fill a phone's viewport. The other rows mount in a later, interruptible render. */
+const INITIAL_ROW_COUNT = 12;
 
 type RenderItem<Item> = (item: Item, position: RowPosition) => ReactNode;
 
@@ -40,6 +51,7 @@ interface SortableListProps<Item> {
 export function SortableList<Item>(props: SortableListProps<Item>) {
   const { items, getId, getLabel, renderItem, onMove, estimatedRowHeight } = props;
   const [measuredHeights, setMeasuredHeights] = useState<Record<string, number>>({});
+  const mountedRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const ids = useMemo(() => items.map(getId), [items, getId]);
   const heights = useMemo(
     () => Object.fromEntries(ids.map((id) => [id, measuredHeights[id] ?? estimatedRowHeight])),
@@ -83,7 +95,7 @@ export function SortableList<Item>(props: SortableListProps<Item>) {
           props.emptyState
         ) : (
           <View style={{ height: listHeight }}>
-            {items.map((item, index) => (
+            {items.slice(0, mountedRowCount).map((item, index) => (
               <MemoizedItemRow
                 key={getId(item)}
                 id={getId(item)}

@@ -23,6 +23,7 @@ export * from './ProgressBar';
 export * from './ProgressRing';
 export * from './RadioCardGroup';
 export * from './Screen';
+export * from './SearchResultList';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Stepper';

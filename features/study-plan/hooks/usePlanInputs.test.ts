@@ -1,9 +1,10 @@
 import { renderHook } from '@testing-library/react-native';
 
 import { settingsCollection, updateSettings } from '@/features/preferences';
-import { usePlanDays } from '@/features/study-plan/hooks/usePlanInputs';
 import { useClock } from '@/shared/hooks/useClock';
 import { NOW_MS, TODAY } from '@/tests/support/studyFixtures';
+
+import { usePlanDays } from './usePlanInputs';
 
 // The barrel loads screens, and usePlanDays needs none of it.
 jest.mock('@/features/sessions', () => ({}));
