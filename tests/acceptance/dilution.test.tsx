@@ -171,7 +171,7 @@ describe('saved products', () => {
     await launchOnboardedApp({ ...LAUNCH_OPTIONS, url: '/dilution/products/new' });
     await press('Save product');
 
-    for (const text of ['Enter a name.', 'Enter a number.', 'Fix the marked fields, then save.']) {
+    for (const text of ['Enter a name.', 'Enter a number.', 'Fix the marked fields']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
     expect(productStore.collection.getValue()).toEqual([]);

@@ -40,6 +40,7 @@ test('a failed write', async ({ page }) => {
 test('a rendering error', async ({ page }) => {
   // Home reads the hour for its greeting.
   await page.addInitScript(() => {
+    // eslint-disable-next-line no-extend-native -- The fault exists only in this test's page.
     Date.prototype.getHours = () => {
       throw new Error('Injected rendering error');
     };

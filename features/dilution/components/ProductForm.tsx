@@ -63,7 +63,7 @@ export function ProductForm({ product, initialRatio }: ProductFormProps) {
     (fields) => {
       if (productStore.saveItem({ ...fields, id: productId })) setExitParams({ productId });
     },
-    () => showToast('Fix the marked fields, then save.', 'error'),
+    () => showToast('Fix the marked fields', 'error'),
   );
 
   return (

@@ -31,7 +31,7 @@ export function OnboardingScreen() {
         <ExamDateField />
       </Section>
       <Caption align="center">
-        Educational use only. Not affiliated with HSPA, CBSPD or AAMI.
+        Educational use only.{'\n'}Not affiliated with HSPA, CBSPD or AAMI.
       </Caption>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Button, ProgressBar, Row, Screen, ToolDisclaimer } from '@/shared/compo
 import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
+import { useFeedbackScroll } from '../hooks/useFeedbackScroll';
 import { showLeaveDialog } from '../services/sessionDialogs';
 import { answerQuestion, toggleFlag } from '../stores/activeSessionStore';
 import type { ActiveSession } from '../types';
@@ -42,6 +43,7 @@ interface ActiveQuestionProps {
 
 export function ActiveQuestion({ session, question, isLeaving }: ActiveQuestionProps) {
   const [overviewPage, setOverviewPage] = useState<OverviewPage | null>(null);
+  const { scrollViewProps, requestFeedbackScroll, handleFeedbackLayout } = useFeedbackScroll();
   const { currentIndex, questionIds, mode, startedAt, timeLimitSec } = session;
   const response = session.responses[currentIndex];
   const chosenIndex = response?.choice?.chosenIndex ?? null;
@@ -54,7 +56,9 @@ export function ActiveQuestion({ session, question, isLeaving }: ActiveQuestionP
 
   function chooseOption(optionIndex: number) {
     answerQuestion(currentIndex, optionIndex);
-    if (mode === 'study') signalOutcome(question, optionIndex);
+    if (mode === 'test') return;
+    signalOutcome(question, optionIndex);
+    requestFeedbackScroll();
   }
 
   return (
@@ -73,6 +77,7 @@ export function ActiveQuestion({ session, question, isLeaving }: ActiveQuestionP
         subheader={<ProgressBar fraction={(currentIndex + 1) / questionIds.length} />}
         footer={<SessionFooter session={session} onOpenOverview={setOverviewPage} />}
         scrollKey={currentIndex}
+        scrollViewProps={scrollViewProps}
       >
         {mode === 'study' ? (
           <DomainBadge question={question} />
@@ -96,6 +101,7 @@ export function ActiveQuestion({ session, question, isLeaving }: ActiveQuestionP
           chosenIndex={chosenIndex}
           isRevealed={mode === 'study' && chosenIndex !== null}
           onChoose={chooseOption}
+          onFeedbackLayout={handleFeedbackLayout}
         />
         {session.kind === 'visual' && <ToolDisclaimer />}
       </Screen>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { getSourceCitation, type Question } from '@/content';
 import { getQuestionImage } from '@/content/images';
@@ -24,6 +25,8 @@ interface QuestionViewProps {
   /** Shows the right answer and the explanation, and accepts no choice. */
   isRevealed: boolean;
   onChoose?: (chosenIndex: number) => void;
+  /** Reports the explanation's position in the parent. */
+  onFeedbackLayout?: (event: LayoutChangeEvent) => void;
 }
 
 function getOptionStatus(props: QuestionViewProps, optionIndex: number): OptionStatus {
@@ -48,7 +51,7 @@ export function QuestionView(props: QuestionViewProps) {
   }
 
   return (
-    <Column gap="md">
+    <>
       {image !== undefined && (
         <EnlargeableImage source={image} accessibilityLabel={question.imageDescription ?? ''} />
       )}
@@ -76,7 +79,7 @@ export function QuestionView(props: QuestionViewProps) {
       </Column>
       {isRevealed && (
         <>
-          <Card>
+          <Card onLayout={props.onFeedbackLayout}>
             <Column gap="xs">
               <Heading>Why {correctLetter} is right</Heading>
               <AppText>{question.explanation}</AppText>
@@ -92,6 +95,6 @@ export function QuestionView(props: QuestionViewProps) {
           />
         </>
       )}
-    </Column>
+    </>
   );
 }

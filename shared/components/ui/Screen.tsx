@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ComponentPropsWithRef, PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,6 +38,7 @@ type ScreenProps = PropsWithChildren<{
   isScrollable?: boolean;
   /** A change of this value returns the content to its top. */
   scrollKey?: string | number;
+  scrollViewProps?: Pick<ComponentPropsWithRef<typeof ScrollView>, 'ref' | 'onLayout'>;
 }>;
 
 /** The frame of every stack screen: safe areas, header, scrolling content, keyboard and footer. */
@@ -50,6 +51,7 @@ export function Screen({
   footer,
   isScrollable = true,
   scrollKey,
+  scrollViewProps,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -77,6 +79,7 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           key={scrollKey}
+          {...scrollViewProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, !footer && listPadding]}
         >
