@@ -36,6 +36,7 @@ export function AppText({
     lineHeight: typography[variant].lineHeight * scale,
     textAlign: align,
     flexShrink: 1,
+    minWidth: 0,
   };
   // `fontScale` already includes the system setting.
   return <Text allowFontScaling={false} style={[variantStyle, style]} {...textProps} />;

@@ -126,7 +126,7 @@ export function Section({ title, description, action, children }: SectionProps) 
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { ...contentColumnStyle, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  title: { flex: 1, minWidth: 0, marginLeft: spacing.xs },
+  title: { flex: 1, marginLeft: spacing.xs },
   scrollContent: { ...contentColumnStyle, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xl },
   fixedContent: { ...contentColumnStyle, flex: 1, gap: spacing.md },
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.outline },
