@@ -26,6 +26,8 @@ type NoticeProps = PropsWithChildren<{
   tone?: Tone;
   /** Reads the notice aloud when it appears. The default for the `error` tone. */
   isAnnounced?: boolean;
+  /** A lower cap on the message's text scaling. */
+  maxScale?: number;
 }>;
 
 export function Notice({
@@ -33,6 +35,7 @@ export function Notice({
   title,
   tone = 'selection',
   isAnnounced = tone === 'error',
+  maxScale,
   children,
 }: NoticeProps) {
   const { colors, isLargeText } = useTheme();
@@ -49,7 +52,7 @@ export function Notice({
             {title}
           </AppText>
         ) : null}
-        <AppText>{message}</AppText>
+        <AppText maxScale={maxScale}>{message}</AppText>
         {children}
       </Column>
     </Row>

@@ -16,7 +16,7 @@ function ToastMessage({ message = '', tone }: { message?: string; tone: ToastTon
   const styles = useStyles();
   return (
     <View style={styles.toast}>
-      <Notice isAnnounced tone={tone} message={message} />
+      <Notice isAnnounced maxScale={1.1} tone={tone} message={message} />
     </View>
   );
 }
