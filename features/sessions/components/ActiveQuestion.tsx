@@ -58,7 +58,8 @@ export function ActiveQuestion({ session, question, isLeaving }: ActiveQuestionP
     answerQuestion(currentIndex, optionIndex);
     if (mode === 'test') return;
     signalOutcome(question, optionIndex);
-    requestFeedbackScroll();
+    // An instrument is explained inside its options, which must stay beside the whole picture.
+    if (session.kind !== 'visual') requestFeedbackScroll();
   }
 
   return (
